@@ -1,0 +1,2 @@
+/** A longer query matches nothing and teaches nothing. */
+export const MAX_QUERY_LENGTH = 256;
