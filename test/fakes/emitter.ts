@@ -1,0 +1,21 @@
+import type { Subscribe } from '../../src/services/subscription';
+
+export interface Emitter<Value> {
+  subscribe: Subscribe<Value>;
+  emit(value: Value): void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      [...listeners].forEach(listener => listener(value));
+    },
+  };
+}

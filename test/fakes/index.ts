@@ -1,0 +1,13 @@
+export {
+  createApp,
+  createContactRows,
+  createConversation,
+  createFile,
+} from './builders';
+export { TASKER_PACKAGE_NAME } from './launcher';
+export { createFakePhone, type FakePhone } from './phone';
+export {
+  createPermissions,
+  type FakePhoneChanges,
+  type FakePhoneState,
+} from './state';
