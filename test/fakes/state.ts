@@ -43,6 +43,13 @@ export type HomeScreenRequest =
   | { type: 'widget' | 'tile' }
   | { type: 'pick'; shortcut: HomeScreenShortcut | null };
 
+export const PERMISSION_STATUSES: PermissionStatus[] = [
+  'granted',
+  'denied',
+  'blocked',
+  'restricted',
+];
+
 export type PermissionStatuses = Record<PermissionId, PermissionStatus>;
 
 /** Everything that the fake phone holds or records. All of it is JSON. */

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { FakePhone } from '../../../test/fakes';
+
+const KEYBOARD_HEIGHT = 280;
+const KEY_ROWS = ['1234567890', 'qwertyuiop', 'asdfghjkl', 'zxcvbnm⌫', ', .'];
+
+/** Raises the keyboard while a text field has the focus. */
+export function attachKeyboard(phone: FakePhone): void {
+  function updateHeight(focusedElement: EventTarget | null): void {
+    const isTyping =
+      focusedElement instanceof Element &&
+      focusedElement.matches(':read-write');
+    phone.update({ keyboardHeight: isTyping ? KEYBOARD_HEIGHT : 0 });
+  }
+  document.addEventListener('focusin', event => updateHeight(event.target));
+  document.addEventListener('focusout', event =>
+    updateHeight(event.relatedTarget),
+  );
+}
+
+function typeKey(key: string): void {
+  document.execCommand(key === '⌫' ? 'delete' : 'insertText', false, key);
+}
+
+export function Keyboard({ height }: { height: number }): ReactElement {
+  return (
+    <div
+      className="keyboard"
+      aria-hidden
+      style={{ height }}
+      onMouseDown={event => event.preventDefault()}
+    >
+      {KEY_ROWS.map(row => (
+        <div key={row}>
+          {[...row].map(key => (
+            <span key={key} data-text={key} onClick={() => typeKey(key)} />
+          ))}
+        </div>
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,23 @@
+import '@fontsource-variable/roboto';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../../App';
+import { attachKeyboard } from './Keyboard';
+import './phone.css';
+import { createPreviewPhone } from './preview-phone';
+import { SystemUi } from './SystemUi';
+
+const search = new URLSearchParams(location.search);
+const phone = await createPreviewPhone(search);
+if (search.has('keyboard')) {
+  attachKeyboard(phone);
+}
+
+createRoot(document.getElementById('system-ui')!).render(
+  <SystemUi phone={phone} />,
+);
+createRoot(document.getElementById('root')!).render(
+  <App services={phone.services} />,
+);
+
+window.phone = phone;
+window.frameElement?.dispatchEvent(new Event('phoneready'));

@@ -1,0 +1,2 @@
+export { captureScreen } from './capture-screen';
+export { expect, test } from './fixtures';
