@@ -31,8 +31,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from this pattern.
-  // eslint-disable-next-line no-empty-pattern
   stack: async ({}, provide) => {
     const stack = await startStack();
     await provide(stack);
