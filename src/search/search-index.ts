@@ -1,43 +1,163 @@
-import { normalizeText } from './normalization';
-import type { RankingContext, SearchItem, SearchResult } from './types';
+import type { Entry } from './entry';
+import { createHighlights } from './highlights';
+import { createMatcherTiers } from './matchers/create-matchers';
+import type { Matcher } from './matchers/matcher';
+import { selectPostingLists } from './posting-lists';
+import { MAX_QUERY_LENGTH, parseQuery } from './query';
+import { rankCandidates } from './ranking';
+import {
+  createRankingScope,
+  isExpired,
+  isScopeCurrent,
+  type RankingScope,
+} from './ranking-scope';
+import { calculateActivation, calculateLastUseAge } from './scoring';
+import { runInSlices } from './sliced-task';
+import {
+  buildSourceIndex,
+  compareItems,
+  type SourceIndex,
+} from './source-index';
+import type {
+  MatchingOptions,
+  RankingContext,
+  SearchItem,
+  SearchResult,
+} from './types';
 
+const LITERAL_MATCHING: MatchingOptions = {
+  initials: true,
+  substring: true,
+  typos: false,
+};
+
+/** Indexes items by source. Usage, pins and settings are arguments, so they rebuild nothing. */
 export class SearchIndex<Item extends SearchItem> {
-  private readonly sources = new Map<string, readonly Item[]>();
+  private readonly sourceIndexes = new Map<string, SourceIndex<Item>>();
+  private readonly latestBuilds = new Map<string, unknown>();
+  private scope: RankingScope<Item> | undefined;
 
+  /**
+   * Replaces the items of `source`, awaiting `yieldControl` every few milliseconds. The
+   * previous items are served until it resolves. A later call for the same source makes
+   * this one resolve early, without effect.
+   */
   async setSource(
     source: string,
     items: readonly Item[],
     yieldControl: () => Promise<void>,
   ): Promise<void> {
-    await yieldControl();
-    this.sources.set(source, items);
+    const buildToken = {};
+    this.latestBuilds.set(source, buildToken);
+    const isSuperseded = (): boolean =>
+      this.latestBuilds.get(source) !== buildToken;
+    const sourceIndex = await runInSlices(
+      buildSourceIndex(items),
+      yieldControl,
+      isSuperseded,
+    );
+    if (sourceIndex !== undefined && !isSuperseded()) {
+      this.sourceIndexes.set(source, sourceIndex);
+      this.scope = undefined;
+    }
   }
 
   getItem(id: string): Item | undefined {
-    return [...this.sources.values()].flat().find(item => item.id === id);
+    for (const { entriesById } of this.sourceIndexes.values()) {
+      const entry = entriesById.get(id);
+      if (entry !== undefined) {
+        return entry.item;
+      }
+    }
+    return undefined;
   }
 
+  /** The best matches, best first. A blank query has none. */
   search(query: string, context: RankingContext): SearchResult<Item>[] {
-    return this.filter(query, context.sources)
-      .filter(item => !context.hiddenIds.has(item.id))
-      .slice(0, context.limit)
-      .map(item => ({ item, highlights: [] }));
+    const parsedQuery = parseQuery(query);
+    if (parsedQuery === undefined) {
+      return [];
+    }
+    return rankCandidates(parsedQuery, this.getScope(context), context).map(
+      ({ entry, match }) => ({
+        item: entry.item,
+        highlights: createHighlights(entry, match),
+      }),
+    );
   }
 
+  /**
+   * For the empty query: the unpinned, visible items that were launched, likeliest first,
+   * then the apps that only the system saw in use, latest first.
+   */
   listLikelyItems(context: RankingContext): Item[] {
-    return context.usage.records
-      .flatMap(record => this.getItem(record.id) ?? [])
-      .filter(
-        item =>
-          !context.hiddenIds.has(item.id) && !context.pinnedIds.has(item.id),
+    const { now, limit } = context;
+    return this.getScope(context)
+      .boostedEntries.filter(
+        ({ entry, isPinned }) => !isPinned && !isExpired(entry.item, now),
       )
-      .slice(0, context.limit);
+      .map(boosted => ({
+        item: boosted.entry.item,
+        activation: calculateActivation(
+          boosted.record?.recentLaunches ?? [],
+          now,
+        ),
+        age: calculateLastUseAge(boosted, now),
+      }))
+      .sort(
+        (a, b) =>
+          b.activation - a.activation ||
+          a.age - b.age ||
+          compareItems(a.item, b.item),
+      )
+      .slice(0, limit)
+      .map(({ item }) => item);
   }
 
+  /** All literal matches, in each source's own order. A blank query matches every item. */
   filter(query: string, sources: readonly string[]): Item[] {
-    const text = normalizeText(query);
-    return sources
-      .flatMap(source => this.sources.get(source) ?? [])
-      .filter(item => normalizeText(item.title).includes(text));
+    if (query.length > MAX_QUERY_LENGTH) {
+      return [];
+    }
+    const parsedQuery = parseQuery(query);
+    const matchers =
+      parsedQuery && createMatcherTiers(parsedQuery, LITERAL_MATCHING).flat();
+    return this.getSourceIndexes(sources).flatMap(sourceIndex => {
+      const entries = [...sourceIndex.entriesById.values()];
+      const matches = matchers && findAllMatches(sourceIndex, matchers);
+      return (
+        matches ? entries.filter(entry => matches.has(entry)) : entries
+      ).map(entry => entry.item);
+    });
   }
+
+  private getSourceIndexes(sources: readonly string[]): SourceIndex<Item>[] {
+    return sources.flatMap(source => this.sourceIndexes.get(source) ?? []);
+  }
+
+  private getScope(context: RankingContext): RankingScope<Item> {
+    if (this.scope === undefined || !isScopeCurrent(this.scope, context)) {
+      const sourceIndexes = this.getSourceIndexes(context.sources);
+      this.scope = createRankingScope(sourceIndexes, context);
+    }
+    return this.scope;
+  }
+}
+
+function findAllMatches(
+  { entries, postingLists }: SourceIndex<SearchItem>,
+  matchers: readonly Matcher[],
+): Set<Entry> {
+  const matches = new Set<Entry>();
+  for (const { keySets, matchEntry } of matchers) {
+    for (const postingList of selectPostingLists(postingLists, keySets)) {
+      postingList.forEach(entryIndex => {
+        const entry = entries[entryIndex];
+        if (!matches.has(entry) && matchEntry(entry) !== undefined) {
+          matches.add(entry);
+        }
+      });
+    }
+  }
+  return matches;
 }

@@ -1,6 +1,5 @@
 import type { QueryCount, UsageRecord, UsageTable } from '../model/usage';
-import { normalizeText } from './normalization';
-import { MAX_QUERY_LENGTH } from './query';
+import { parseQuery } from './query';
 import { pruneRecord, pruneRecords } from './usage-pruning';
 
 export interface UsageSummary {
@@ -34,8 +33,7 @@ export function recordLaunch(
   query: string,
   now: number,
 ): UsageTable {
-  const normalizedQuery =
-    query.length > MAX_QUERY_LENGTH ? '' : normalizeText(query);
+  const normalizedQuery = parseQuery(query)?.text ?? '';
   const previous = findRecord(usage, id);
   const record = pruneRecord({
     id,
