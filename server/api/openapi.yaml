@@ -298,7 +298,9 @@ paths:
         - maintainerToken: []
       responses:
         '101':
-          description: Each WebSocket text message is one report.
+          description: >-
+            Each WebSocket text message is one report. The first ping confirms the subscription.
+            The close code 1013 means that the database is unavailable.
           content:
             application/json:
               schema:
@@ -311,8 +313,6 @@ paths:
           $ref: '#/components/responses/NotFound'
         '429':
           $ref: '#/components/responses/RateLimited'
-        '503':
-          $ref: '#/components/responses/DatabaseUnavailable'
 components:
   securitySchemes:
     providerToken:
@@ -453,7 +453,15 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, authorizationEndpoint, clientId, redirectUri, scopes, usesPkce, additionalParameters]
+        [
+          id,
+          authorizationEndpoint,
+          clientId,
+          redirectUri,
+          scopes,
+          usesPkce,
+          additionalParameters,
+        ]
       properties:
         id:
           $ref: '#/components/schemas/IntegrationId'

@@ -1,0 +1,133 @@
+// Package httpapi serves the operations of the OpenAPI file.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+	"regexp"
+	"runtime/debug"
+	"time"
+
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/recover"
+
+	"keyhop/server/api"
+	"keyhop/server/internal/config"
+	"keyhop/server/internal/storage"
+	"keyhop/server/internal/suggest"
+)
+
+const (
+	maxBodyBytes   = 64 * 1024
+	maxHeaderBytes = 8 * 1024
+	readTimeout    = 15 * time.Second
+	writeTimeout   = 20 * time.Second
+	idleTimeout    = 2 * time.Minute
+)
+
+var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
+
+// Dependencies is what the handlers need.
+type Dependencies struct {
+	Config       config.API
+	Logger       *slog.Logger
+	Store        *storage.Store
+	Suggestions  *suggest.Service
+	Integrations *IntegrationHandlers
+}
+
+// handlers implements api.StrictServerInterface.
+type handlers struct {
+	*IntegrationHandlers
+	store       *storage.Store
+	suggestions *suggest.Service
+}
+
+// NewRouter returns the API. It writes no access log, which would hold queries and addresses.
+func NewRouter(dependencies Dependencies) (*fiber.App, error) {
+	app := fiber.New(fiber.Config{
+		BodyLimit:               maxBodyBytes,
+		ReadBufferSize:          maxHeaderBytes,
+		ReadTimeout:             readTimeout,
+		WriteTimeout:            writeTimeout,
+		IdleTimeout:             idleTimeout,
+		CaseSensitive:           true,
+		StrictRouting:           true,
+		DisableHeadAutoRegister: true,
+		ErrorHandler:            newErrorHandler(dependencies.Logger),
+		TrustProxy:              true,
+		TrustProxyConfig:        fiber.TrustProxyConfig{Proxies: dependencies.Config.TrustedProxies},
+		ProxyHeader:             fiber.HeaderXForwardedFor,
+		EnableIPValidation:      true,
+	})
+	app.Use(newPanicRecovery(dependencies.Logger), setPrivacyHeaders)
+	if err := registerGuards(app, dependencies.Config); err != nil {
+		return nil, err
+	}
+
+	api.RegisterHandlers(app, api.NewStrictHandler(&handlers{
+		IntegrationHandlers: dependencies.Integrations,
+		store:               dependencies.Store,
+		suggestions:         dependencies.Suggestions,
+	}, nil))
+
+	// Fiber's shutdown neither waits for nor closes WebSockets.
+	liveContext, closeLiveConnections := context.WithCancel(context.Background())
+	app.Hooks().OnPreShutdown(func() error {
+		closeLiveConnections()
+		return nil
+	})
+	app.Get("/crash/live", newLiveHandler(liveContext, dependencies.Store, dependencies.Logger))
+	return app, nil
+}
+
+// registerGuards puts rate limiting, authentication and validation, in that order, before every
+// operation of the OpenAPI file. The generated handlers do none of the three.
+func registerGuards(app *fiber.App, settings config.API) error {
+	spec, err := api.LoadSpec()
+	if err != nil {
+		return err
+	}
+	limiters := newLimiters(settings)
+	for path, pathItem := range spec.Paths.Map() {
+		fiberPath := pathParameterPattern.ReplaceAllString(path, ":$1")
+		for method, operation := range pathItem.Operations() {
+			methods := []string{method}
+			if operation.Responses.Status(http.StatusTooManyRequests) != nil {
+				app.Add(methods, fiberPath, limiters.selectLimiter(path))
+			}
+			if operation.Security != nil {
+				app.Add(methods, fiberPath, newAuthenticator(*operation.Security, settings.MaintainerToken))
+			}
+			route := &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation}
+			app.Add(methods, fiberPath, newValidator(route))
+		}
+	}
+	return nil
+}
+
+func newPanicRecovery(logger *slog.Logger) fiber.Handler {
+	return recover.New(recover.Config{
+		EnableStackTrace: true,
+		StackTraceHandler: func(fiber.Ctx, any) {
+			logger.Error("handler panicked", "stack", string(debug.Stack()))
+		},
+	})
+}
+
+// setPrivacyHeaders keeps queries, tokens and authorization codes out of caches and referrers.
+func setPrivacyHeaders(c fiber.Ctx) error {
+	c.Set(fiber.HeaderCacheControl, "no-store")
+	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
+	c.Set(fiber.HeaderXContentTypeOptions, "nosniff")
+	return c.Next()
+}
+
+func getValueOr[T any](optional *T, fallback T) T {
+	if optional == nil {
+		return fallback
+	}
+	return *optional
+}

@@ -1,0 +1,45 @@
+package storage_test
+
+import (
+	"log/slog"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
+	"keyhop/server/internal/storage"
+	"keyhop/server/internal/storage/storagetest"
+)
+
+func TestOpenKeepsThePasswordOutOfItsError(t *testing.T) {
+	_, err := storage.Open("postgres://keyhop:pass/word@database.example/keyhop")
+
+	require.EqualError(t, err, "DATABASE_URL is not a valid PostgreSQL connection string")
+}
+
+func TestConcurrentMigrationsSucceed(t *testing.T) {
+	t.Parallel()
+	database := storagetest.CreateDatabase(t)
+	var migrations errgroup.Group
+
+	for range 3 {
+		store := database.OpenStore()
+		migrations.Go(func() error { return store.Migrate(t.Context()) })
+	}
+
+	require.NoError(t, migrations.Wait())
+}
+
+func TestMigrationIsRetriedUntilTheDatabaseIsUp(t *testing.T) {
+	t.Parallel()
+	database := storagetest.CreateDatabase(t)
+	database.RefuseConnections()
+	store := database.OpenStore()
+	store.MigrateOrRetry(t.Context(), slog.New(slog.DiscardHandler), 10*time.Millisecond)
+	require.False(t, store.IsAvailable(t.Context()))
+
+	database.AcceptConnections()
+
+	require.Eventually(t, func() bool { return store.IsAvailable(t.Context()) }, time.Minute, 10*time.Millisecond)
+}
