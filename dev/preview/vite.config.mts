@@ -35,8 +35,6 @@ function compileWorklets(): Plugin {
 export default defineConfig({
   root: previewDirectory,
   plugins: [compileWorklets(), rnw({ jsxImportSource: 'nativewind' })],
-  // Pre-bundling this one-line, 5 MB module stalls the CommonJS plugin's comment regex.
-  optimizeDeps: { exclude: ['simple-icons'] },
   css: {
     postcss: {
       plugins: [tailwindcss(path.join(projectDirectory, 'tailwind.config.js'))],

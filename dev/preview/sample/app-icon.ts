@@ -1,7 +1,7 @@
 /** A Simple Icons logo, or a colour on which the label's initial is drawn. */
 export interface Logo {
   hex: string;
-  path?: string;
+  svg?: string;
 }
 
 const WORK_BADGE =
@@ -16,15 +16,15 @@ function isLight(hex: string): boolean {
 
 export function createIconUri(
   label: string,
-  { hex, path }: Logo,
+  { hex, svg }: Logo,
   isBadged = false,
 ): string {
   const fill = isLight(hex) ? '#111' : '#fff';
-  const mark = path
-    ? `<path transform="translate(11 11) scale(1.083)" fill="${fill}" d="${path}"/>`
+  const mark = svg
+    ? `<svg x="11" y="11" width="26" height="26" fill="${fill}">${svg}</svg>`
     : `<text x="24" y="32.5" text-anchor="middle" font-family="sans-serif" font-size="24" font-weight="700" fill="${fill}">${label[0]}</text>`;
   const disc = `<circle cx="24" cy="24" r="24" fill="#${hex}"/>`;
   const badge = isBadged ? WORK_BADGE : '';
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48" width="144" height="144">${disc}${mark}${badge}</svg>`;
-  return `data:image/svg+xml;base64,${btoa(svg)}`;
+  const icon = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48" width="144" height="144">${disc}${mark}${badge}</svg>`;
+  return `data:image/svg+xml;base64,${btoa(icon)}`;
 }
