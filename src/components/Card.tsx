@@ -1,0 +1,35 @@
+import React from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export function Card({
+  className = '',
+  ...viewProps
+}: ViewProps): React.JSX.Element {
+  return (
+    <View
+      className={`overflow-hidden rounded-card bg-card ${className}`}
+      {...viewProps}
+    />
+  );
+}
+
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: React.ReactNode;
+}
+
+/** One row's share of a card, for virtualized lists that no `Card` can wrap. */
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: CardSegmentProps): React.JSX.Element {
+  return (
+    <View
+      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import React from 'react';
+import { View } from 'react-native';
+import type { TintName } from '../model/icon';
+import { useTheme } from '../theme/ThemeProvider';
+
+export const ICON_SIZE = 40;
+
+interface IconTileProps {
+  icon: LucideIcon;
+  /** The accent when left out. */
+  tint?: TintName;
+  size?: number;
+}
+
+export function IconTile({
+  icon: Icon,
+  tint,
+  size = ICON_SIZE,
+}: IconTileProps): React.JSX.Element {
+  const { colors, radius } = useTheme();
+  const { strong, soft } = tint
+    ? colors.tints[tint]
+    : { strong: colors.primary, soft: colors.primarySoft };
+  return (
+    <View
+      className="items-center justify-center"
+      style={{
+        width: size,
+        height: size,
+        // 12 dp on a 40 dp tile at the default radius of 16.
+        borderRadius: (radius * 0.75 * size) / ICON_SIZE,
+        backgroundColor: soft,
+      }}
+    >
+      <Icon size={size / 2} color={strong} />
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import React from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { GlyphName } from '../model/icon';
+import { useTheme } from '../theme/ThemeProvider';
+import { GLYPHS } from './glyphs';
+import { IconButton } from './IconButton';
+import {
+  type Highlights,
+  type ShortcutAppearance,
+  ShortcutSummary,
+} from './ShortcutSummary';
+import { Touchable } from './Touchable';
+
+/** Below this width, in dp at font scale 1, a third button would hide the name. */
+const THREE_BUTTON_MIN_WIDTH = 340;
+
+export interface RowButton {
+  label: string;
+  glyph: GlyphName;
+  onPress: () => void;
+}
+
+interface ShortcutRowProps {
+  shortcut: ShortcutAppearance;
+  highlights?: Highlights;
+  /** Tints the row that Enter opens. */
+  isEnterTarget?: boolean;
+  buttons?: readonly RowButton[];
+  /** Marks after the text, such as a pin or a chevron. Not controls. */
+  trailing?: React.ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function ShortcutRow({
+  shortcut,
+  highlights,
+  isEnterTarget = false,
+  buttons = [],
+  trailing,
+  onPress,
+  onLongPress,
+}: ShortcutRowProps): React.JSX.Element {
+  const { colors, fontScale, showActionButtons } = useTheme();
+  const window = useWindowDimensions();
+  const scaledWidth = window.width / (fontScale * window.fontScale);
+  const maxButtonCount = scaledWidth < THREE_BUTTON_MIN_WIDTH ? 2 : 3;
+  const shownButtons = showActionButtons
+    ? buttons.slice(0, maxButtonCount)
+    : [];
+  const hasButtons = shownButtons.length > 0;
+
+  return (
+    <View
+      testID={isEnterTarget ? 'enter-target' : undefined}
+      className={`flex-row items-center ${isEnterTarget ? 'bg-primary-soft' : 'bg-card'} ${hasButtons ? 'pr-2' : ''}`}
+    >
+      <Touchable
+        onPress={onPress}
+        onLongPress={onLongPress}
+        className={`min-h-row flex-1 flex-row items-center gap-3 py-1.5 pl-3.5 ${hasButtons ? 'pr-1' : 'pr-3.5'}`}
+      >
+        <ShortcutSummary shortcut={shortcut} highlights={highlights} />
+        {trailing}
+        {isEnterTarget && !hasButtons && (
+          <CornerDownLeft size={18} color={colors.primary} />
+        )}
+      </Touchable>
+      {shownButtons.map((button, index) => (
+        <IconButton
+          key={index}
+          variant="tonal"
+          icon={GLYPHS[button.glyph]}
+          label={button.label}
+          onPress={button.onPress}
+        />
+      ))}
+    </View>
+  );
+}

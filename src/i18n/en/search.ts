@@ -1,0 +1,33 @@
+export const search = {
+  placeholder: 'Search apps, people, anything',
+  pinned: 'Pinned',
+  recent: 'Recent',
+  startTitle: 'Type a letter or two',
+  startMessage:
+    'Initials work too. What you open shows up here, and a long press pins it.',
+  noResultsTitle: 'No results',
+  noResultsMessage: 'Nothing on this phone matches. Search in an app.',
+  indexing: 'Still reading what is on this phone…',
+  sheet: {
+    neverOpened: 'Not opened from Keyhop yet',
+    opened_one: 'Opened once',
+    opened_other: 'Opened {{count, number}} times',
+    openedWith_one: 'Opened once, with “{{query}}”',
+    openedWith_other:
+      'Opened {{count, number}} times, usually with “{{query}}”',
+    pin: 'Pin',
+    unpin: 'Unpin',
+    arrangePins: 'Arrange pins',
+    edit: 'Edit',
+    editName: 'Edit name and keywords',
+    addToHome: 'Add to home screen',
+    addToHomeFailed: 'Your launcher cannot add shortcuts.',
+    resetRanking: 'Reset ranking',
+    rankingReset: 'Ranking reset for {{title}}',
+    hide: 'Hide',
+    hidden: '{{title}} is hidden',
+    deleted: '{{title}} was deleted',
+    appInfo: 'App info',
+    uninstall: 'Uninstall',
+  },
+} as const;
