@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { SOURCE_IDS, sourceIdSchema } from './source';
+import { rankingModeSchema } from './usage';
 
 export const RESULT_LIMIT_RANGE = { min: 5, max: 50 } as const;
+
+const inputPositionSchema = z.enum(['top', 'bottom']);
 
 export const settingsSchema = z.object({
   sourceOrder: z.array(sourceIdSchema),
   disabledSources: z.array(sourceIdSchema),
-  rankingMode: z.enum(['frequency', 'recency']),
+  rankingMode: rankingModeSchema,
   learningOn: z.boolean(),
   initialsOn: z.boolean(),
   substringsOn: z.boolean(),
@@ -14,7 +17,8 @@ export const settingsSchema = z.object({
   resultLimit: z.int().min(RESULT_LIMIT_RANGE.min).max(RESULT_LIMIT_RANGE.max),
   pinnedSectionOn: z.boolean(),
   recentSectionOn: z.boolean(),
-  inputPosition: z.enum(['top', 'bottom']),
+  inputPosition: inputPositionSchema,
+  overlayInputPosition: inputPositionSchema,
   suggestionsOn: z.boolean(),
   /** Whether the user has answered the one-time request for suggestions. */
   suggestionsAsked: z.boolean(),
@@ -42,6 +46,7 @@ export const DEFAULT_SETTINGS: Settings = {
   pinnedSectionOn: true,
   recentSectionOn: true,
   inputPosition: 'top',
+  overlayInputPosition: 'bottom',
   suggestionsOn: false,
   suggestionsAsked: false,
   answers: {

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const searchActivitiesSlice = createSlice({
+  name: 'searchActivities',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../../services/subscription';
+import type { AppThunk } from '../types';
+
+export function watchCrashes(): AppThunk<Unsubscribe> {
+  return () => () => {};
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const integrationActivitySlice = createSlice({
+  name: 'integrationActivity',
+  initialState: {},
+  reducers: {},
+});

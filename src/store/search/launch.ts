@@ -1,0 +1,37 @@
+import { launchTarget } from '../../launch/launch-target';
+import type { Target } from '../../model/target';
+import { launchSucceeded } from '../shortcut-events';
+import type { AppThunk } from '../types';
+import { launchRecorded, usageRestored } from './usage-slice';
+
+export interface LaunchRequest {
+  target: Target;
+  /** The shortcut that the ranking learns, with the `query` that found it. */
+  choice?: { id: string; query: string };
+}
+
+/** Opens a target. A failed launch rejects, and teaches the ranking nothing. */
+export function launch({
+  target,
+  choice,
+}: LaunchRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, saveState }) => {
+    const now = services.clock.now();
+    const { settings, usage } = getState();
+    const learnedChoice = settings.learningOn ? choice : undefined;
+    if (learnedChoice) {
+      dispatch(launchRecorded({ ...learnedChoice, now }));
+    }
+    // Android may end this process once the other app is in front.
+    await saveState();
+    try {
+      await launchTarget(services, target);
+    } catch (error) {
+      if (learnedChoice) {
+        dispatch(usageRestored({ id: learnedChoice.id, usage }));
+      }
+      throw error;
+    }
+    dispatch(launchSucceeded({ launchedAt: now }));
+  };
+}

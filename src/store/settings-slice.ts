@@ -1,0 +1,14 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_SETTINGS, type Settings } from '../model/settings';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

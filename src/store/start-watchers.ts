@@ -1,0 +1,23 @@
+import type { Unsubscribe } from '../services/subscription';
+import { watchAppSearch } from './app-search/watch-app-search';
+import { watchWallpaper } from './appearance/watch-wallpaper';
+import { watchCatalog } from './catalog/watch-catalog';
+import { watchCrashes } from './crash/watch-crashes';
+import { watchIntegrations } from './integrations/watch-integrations';
+import { watchLicense } from './license/watch-license';
+import type { Runtime } from './runtime';
+import { watchSources } from './search/watch-sources';
+
+/** Starts the work that runs for as long as the app is on screen. None of it is awaited. */
+export function startWatchers({ store, environment }: Runtime): Unsubscribe {
+  const stopFunctions = [
+    store.dispatch(watchCrashes()),
+    store.dispatch(watchWallpaper()),
+    store.dispatch(watchCatalog()),
+    store.dispatch(watchAppSearch()),
+    watchSources(store, environment.searchIndex),
+    store.dispatch(watchIntegrations()),
+    store.dispatch(watchLicense()),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}
