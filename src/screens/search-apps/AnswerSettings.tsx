@@ -1,0 +1,3 @@
+export function AnswerSettings(): null {
+  return null;
+}

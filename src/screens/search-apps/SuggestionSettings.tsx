@@ -1,0 +1,3 @@
+export function SuggestionSettings(): null {
+  return null;
+}

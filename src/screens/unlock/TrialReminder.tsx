@@ -1,0 +1,3 @@
+export function TrialReminder(): null {
+  return null;
+}
