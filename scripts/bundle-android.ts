@@ -32,10 +32,11 @@ function bundleJavaScript(): void {
 }
 
 function checkBundledModules(): void {
-  const { sources } = JSON.parse(readFileSync(packagerMapPath, 'utf8')) as {
-    sources: string[];
+  const { sections } = JSON.parse(readFileSync(packagerMapPath, 'utf8')) as {
+    sections: { map: { sources: string[] } }[];
   };
-  const forbiddenModules = sources
+  const forbiddenModules = sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source =>
       FORBIDDEN_DIRECTORIES.includes(source.split(path.sep)[0]),
