@@ -51,7 +51,12 @@ func newLimiter(requestsPerMinute int) fiber.Handler {
 		Max:          requestsPerMinute,
 		Expiration:   time.Minute,
 		KeyGenerator: func(c fiber.Ctx) string { return getClientKey(c.IP()) },
-		LimitReached: func(fiber.Ctx) error { return limitError },
+		// The app reads no quota headers, so only a refusal says when to retry.
+		DisableHeaders: true,
+		LimitReached: func(c fiber.Ctx) error {
+			c.Set(fiber.HeaderRetryAfter, "60")
+			return limitError
+		},
 	})
 }
 

@@ -1,15 +1,18 @@
 package httpapi
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
+	"io"
+	"net/http"
+	"net/url"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
-	"github.com/gofiber/fiber/v3/middleware/adaptor"
 
 	"keyhop/server/api"
 )
@@ -21,17 +24,13 @@ func newValidator(route *routers.Route) fiber.Handler {
 		SkipSettingDefaults: true,
 	}
 	return func(c fiber.Ctx) error {
-		request, err := adaptor.ConvertRequest(c, true)
-		if err != nil {
-			return fiber.ErrBadRequest
-		}
 		pathParameters := map[string]string{}
 		for _, name := range c.Route().Params {
 			pathParameters[name] = c.Params(name)
 		}
 
-		err = openapi3filter.ValidateRequest(c.Context(), &openapi3filter.RequestValidationInput{
-			Request:    request,
+		err := openapi3filter.ValidateRequest(c.Context(), &openapi3filter.RequestValidationInput{
+			Request:    convertRequest(c),
 			PathParams: pathParameters,
 			Route:      route,
 			Options:    options,
@@ -41,6 +40,17 @@ func newValidator(route *routers.Route) fiber.Handler {
 		}
 		return c.Next()
 	}
+}
+
+// convertRequest copies only what the OpenAPI file constrains: the query and the body. Fiber's
+// adaptor also copies every header, which takes a fifth of the time of a cached suggestion.
+func convertRequest(c fiber.Ctx) *http.Request {
+	request := &http.Request{Method: c.Method(), URL: &url.URL{RawQuery: string(c.Request().URI().QueryString())}}
+	if body := c.BodyRaw(); len(body) > 0 {
+		request.Header = http.Header{fiber.HeaderContentType: {c.Get(fiber.HeaderContentType)}}
+		request.Body = io.NopCloser(bytes.NewReader(body))
+	}
+	return request
 }
 
 // describeValidationError names the field and the reason. The library's text quotes the value.

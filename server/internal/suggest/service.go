@@ -8,17 +8,11 @@ import (
 	"strings"
 	"time"
 
-	"github.com/hashicorp/golang-lru/v2/expirable"
 	"golang.org/x/sync/singleflight"
 )
 
-const (
-	// DefaultTimeout ends an upstream call before the app gives up, at 4 s.
-	DefaultTimeout = 3500 * time.Millisecond
-
-	cacheCapacity = 10_000
-	cacheTTL      = 5 * time.Minute
-)
+// DefaultTimeout ends an upstream call before the app gives up, at 4 s.
+const DefaultTimeout = 3500 * time.Millisecond
 
 // Options configures a Service. The URL templates take {q}, {language} and {region}.
 type Options struct {
@@ -38,7 +32,7 @@ type Query struct {
 type Service struct {
 	options      Options
 	client       *http.Client
-	cache        *expirable.LRU[Query, []string]
+	cache        *cache
 	pendingCalls singleflight.Group
 }
 
@@ -47,7 +41,7 @@ func NewService(options Options) *Service {
 	return &Service{
 		options: options,
 		client:  newUpstreamClient(options.Timeout),
-		cache:   expirable.NewLRU[Query, []string](cacheCapacity, nil, cacheTTL),
+		cache:   newCache(),
 	}
 }
 
@@ -57,20 +51,20 @@ func (service *Service) GetSuggestions(ctx context.Context, query Query) ([]stri
 	if strings.TrimSpace(query.Text) == "" {
 		return []string{}, nil
 	}
-	if suggestions, ok := service.cache.Get(query); ok {
+	if suggestions, ok := service.cache.get(query); ok {
 		return suggestions, nil
 	}
 
 	upstreamURL := expandTemplate(service.selectTemplate(query), query)
 	suggestions, err, _ := service.pendingCalls.Do(upstreamURL, func() (any, error) {
 		// An identical call may have finished since the look-up above.
-		if cached, ok := service.cache.Get(query); ok {
+		if cached, ok := service.cache.get(query); ok {
 			return cached, nil
 		}
 		// Other requests wait for this call, so it must outlive the one that started it.
 		fetched, err := fetchSuggestions(context.WithoutCancel(ctx), service.client, upstreamURL)
 		if err == nil {
-			service.cache.Add(query, fetched)
+			service.cache.add(query, fetched)
 		}
 		return fetched, err
 	})

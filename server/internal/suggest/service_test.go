@@ -91,7 +91,7 @@ func TestCacheIsBounded(t *testing.T) {
 		requireSuggestions(t, service, Query{Text: strconv.Itoa(index)})
 	}
 
-	require.Equal(t, cacheCapacity, service.cache.Len())
+	require.Equal(t, cacheCapacity, service.cache.entries.Len())
 }
 
 func TestFailureIsNotCached(t *testing.T) {
