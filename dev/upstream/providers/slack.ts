@@ -1,6 +1,6 @@
 import { Hono, type Context } from 'hono';
 
-import { listTitles } from '../logins';
+import { listTitles, type TestLogin } from '../logins';
 import {
   deriveId,
   sliceCursorPage,
@@ -11,6 +11,7 @@ import {
 /** Slack may return fewer entries than `limit`; a short page exercises paging. */
 const SHORT_PAGE_SIZE = 3;
 const MAX_LIMIT = 999;
+const MAX_MEMBER_COUNT = 300;
 
 const TEAM = { id: 'T04NORTHWND', name: 'Northwind Studio' };
 const USER_ID = 'U04SIGNEDIN';
@@ -36,6 +37,14 @@ function createUser(name: string): { id: string; [field: string]: unknown } {
     deleted: false,
     profile: { real_name: name, display_name: '' },
   };
+}
+
+function listMembers(login: TestLogin): string[] {
+  return listTitles(login, MEMBERS, 'Colleague ').slice(0, MAX_MEMBER_COUNT);
+}
+
+function listContacts(login: TestLogin): string[] {
+  return [...listMembers(login), ...listTitles(login, [EXTERNAL_MEMBER])];
 }
 
 function createListResponse(
@@ -76,10 +85,7 @@ const api = new Hono<ApiEnvironment>()
         is_im: false,
       }),
     );
-    const directMessages = listTitles(c.var.login, [
-      ...MEMBERS,
-      EXTERNAL_MEMBER,
-    ]).map(name => ({
+    const directMessages = listContacts(c.var.login).map(name => ({
       id: deriveSlackId('D', name),
       user: deriveSlackId('U', name),
       is_im: true,
@@ -93,10 +99,16 @@ const api = new Hono<ApiEnvironment>()
     );
   })
   .get('/users.list', c =>
-    c.json(createListResponse(c, 'members', MEMBERS.map(createUser))),
+    c.json(
+      createListResponse(
+        c,
+        'members',
+        listMembers(c.var.login).map(createUser),
+      ),
+    ),
   )
   .get('/users.info', c => {
-    const user = [...MEMBERS, EXTERNAL_MEMBER]
+    const user = listContacts(c.var.login)
       .map(createUser)
       .find(({ id }) => id === c.req.query('user'));
     return c.json(

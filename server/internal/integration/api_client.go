@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"encoding/json"
+	"io"
 	"maps"
 	"net/http"
 	"net/url"
@@ -41,7 +42,8 @@ func (c *apiClient) get(ctx context.Context, path string, query url.Values, resu
 	if err != nil {
 		return newTransportError(ctx, operation, err)
 	}
-	body, err := readBody(response)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
 	if err != nil {
 		return newTransportError(ctx, operation, err)
 	}

@@ -53,7 +53,8 @@ func (t normalizingTransport) RoundTrip(request *http.Request) (*http.Response, 
 	if err != nil {
 		return nil, err
 	}
-	body, err := readBody(response)
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
 	if err != nil {
 		return nil, err
 	}
@@ -61,9 +62,4 @@ func (t normalizingTransport) RoundTrip(request *http.Request) (*http.Response, 
 	response.Body = io.NopCloser(bytes.NewReader(body))
 	response.ContentLength = int64(len(body))
 	return response, nil
-}
-
-func readBody(response *http.Response) ([]byte, error) {
-	defer func() { _ = response.Body.Close() }()
-	return io.ReadAll(response.Body)
 }
