@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { Shortcut } from '../../model/shortcut';
 import type { SourceId } from '../../model/source';
 import type { SystemUsage } from '../../search';
@@ -6,28 +7,62 @@ import type {
   PermissionId,
   PermissionStatus,
 } from '../../services/permissions';
+import { SOURCES } from '../../sources/source-list';
 import type { RootState } from '../types';
+import { INITIAL_SOURCE_STATE, type SourceState } from './catalog-slice';
 
-const NO_SHORTCUTS: readonly Shortcut[] = [];
-const NO_USAGE = new Map<string, SystemUsage>();
+export function selectSourceState(
+  state: RootState,
+  source: SourceId,
+): SourceState {
+  return state.catalog.sources[source] ?? INITIAL_SOURCE_STATE;
+}
 
 export function selectDeviceShortcuts(
   state: RootState,
   source: SourceId,
 ): readonly Shortcut[] {
-  return state.catalog.sources[source]?.shortcuts ?? NO_SHORTCUTS;
+  return selectSourceState(state, source).shortcuts;
 }
+
+/** Every launcher activity but Keyhop's own. */
 export function selectInstalledApps(state: RootState): readonly InstalledApp[] {
   return state.catalog.apps;
 }
-export function selectSystemUsage(
-  _state: RootState,
-): ReadonlyMap<string, SystemUsage> {
-  return NO_USAGE;
+
+/** Android's usage statistics by shortcut id. They cover no work profile. */
+export const selectSystemUsage = createSelector(
+  [
+    (state: RootState) => selectDeviceShortcuts(state, 'app'),
+    (state: RootState) => state.catalog.appUsage,
+  ],
+  (shortcuts, appUsage): ReadonlyMap<string, SystemUsage> => {
+    const usageByPackage = new Map(
+      appUsage.map(usage => [usage.packageName, usage]),
+    );
+    const usageById = new Map<string, SystemUsage>();
+    for (const { id, target } of shortcuts) {
+      const usage =
+        target.type === 'app' &&
+        target.userSerial === undefined &&
+        usageByPackage.get(target.packageName);
+      if (usage) {
+        usageById.set(id, usage);
+      }
+    }
+    return usageById;
+  },
+);
+
+/** Whether any source is being read, or is about to be. */
+export function selectIsCatalogLoading(state: RootState): boolean {
+  return SOURCES.some(({ id }) => {
+    const { loadId, isStale } = selectSourceState(state, id);
+    return loadId !== null || isStale;
+  });
 }
-export function selectIsCatalogLoading(_state: RootState): boolean {
-  return false;
-}
+
+/** Undefined until Android has answered. */
 export function selectPermissionStatus(
   state: RootState,
   id: PermissionId,
