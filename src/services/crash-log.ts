@@ -1,3 +1,5 @@
+import type { Subscribe } from './subscription';
+
 export interface SavedCrash {
   /** Exception types and frames only; messages can hold names and numbers. */
   stackTrace: string;
@@ -13,6 +15,6 @@ export interface CrashLog {
   saveCrash(stackTrace: string): void;
   /** Returns the saved crashes and deletes them. */
   takeCrashes(): Promise<SavedCrash[]>;
-  /** Calls `listener` with each uncaught JavaScript error, before React Native does. */
-  watchUncaughtErrors(listener: (error: unknown) => void): void;
+  /** Fires with each uncaught JavaScript error, before React Native does. */
+  subscribeToUncaughtErrors: Subscribe<unknown>;
 }

@@ -8,7 +8,6 @@ export interface Storage {
   getItem(key: string): Promise<string | null>;
   /** Writes every entry or none. A value must stay under Android's 2 MB row limit. */
   setItems(entries: Record<string, string>): Promise<void>;
-  removeItems(keys: string[]): Promise<void>;
 }
 
 export interface Network {

@@ -42,7 +42,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
       () => false,
     );
     store.dispatch(writeFinished({ isSaved }));
-    return isSaved;
+    return isSaved && sliceStorage.unreadKeys.size === 0;
   }
 
   const environment: Environment = {

@@ -11,7 +11,7 @@ import { watchSources } from './search/watch-sources';
 /** Starts the work that runs for as long as the app is on screen. None of it is awaited. */
 export function startWatchers({ store, environment }: Runtime): Unsubscribe {
   const stopFunctions = [
-    store.dispatch(watchCrashes()),
+    watchCrashes(store, environment.services),
     store.dispatch(watchWallpaper()),
     store.dispatch(watchCatalog()),
     store.dispatch(watchAppSearch()),

@@ -42,7 +42,6 @@ export function createFakeStorage({ state, update }: PhoneStore): Storage {
       return value;
     },
     setItems: entries => writeStorage({ ...state.storage, ...entries }),
-    removeItems: keys => writeStorage(omitKeys(state.storage, keys)),
   };
 }
 
@@ -95,6 +94,6 @@ export function createFakeCrashLog(
       update({ savedCrashes: [] });
       return crashes;
     },
-    watchUncaughtErrors: subscribeToUncaughtErrors,
+    subscribeToUncaughtErrors,
   };
 }

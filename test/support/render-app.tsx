@@ -105,3 +105,14 @@ function getText(node) {
 export function listRowTitles() {
   return screen.queryAllByTestId('shortcut-title').map(getText);
 }
+
+/** Types `query`, presses Enter, and comes back from the app that opened. */
+export async function launchTopResult(phone, query) {
+  const launchCount = phone.state.launches.length;
+  await typeQuery(query);
+  await pressEnter();
+  await waitFor(() =>
+    expect(phone.state.launches).toHaveLength(launchCount + 1),
+  );
+  await act(async () => phone.returnToApp());
+}

@@ -3,14 +3,10 @@ import type { Shortcut } from '../../model/shortcut';
 import { SOURCE_IDS, type SourceId } from '../../model/source';
 import type { SearchIndex } from '../../search';
 import type { Unsubscribe } from '../../services/subscription';
+import { yieldToEventLoop } from '../../sources/yield-to-event-loop';
 import type { RootState } from '../types';
 import { buildFinished, buildStarted } from './index-status-slice';
 import { selectSourceShortcuts } from './source-selectors';
-
-/** Lets keystrokes and paints run between two slices of a build. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /** Re-indexes a source whenever its shortcuts change, and no other source. */
 export function watchSources(

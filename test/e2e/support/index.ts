@@ -1,2 +1,3 @@
 export { captureScreen } from './capture-screen';
 export { expect, test } from './fixtures';
+export * from './actions';

@@ -1,0 +1,104 @@
+import {
+  expect,
+  getRowTitles,
+  getSearchField,
+  longPressButton,
+  openSettings,
+  pressButton,
+  test,
+} from './support';
+
+test('"bo" finds Bella Ortiz, and the choice is remembered after a restart', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await openApp();
+  await expect(getSearchField(page)).toBeFocused();
+  await getSearchField(page).pressSequentially('bo');
+  await expect(getRowTitles(page).first()).toHaveText('Bella Ortiz');
+  await expect(
+    page.getByRole('button', { name: 'Call Bella Ortiz' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Text Bella Ortiz' }),
+  ).toBeVisible();
+
+  await pressButton(page, /^Bella Ortiz/);
+  await expect.poll(() => phone.getState('launches')).toHaveLength(1);
+  await phone.restartApp();
+
+  await expect(getRowTitles(page).first()).toHaveText('Bella Ortiz');
+});
+
+test('an item launched twice by its initials ranks first for one letter', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await openApp();
+  await getSearchField(page).fill('y');
+  await expect(getRowTitles(page).first()).not.toHaveText('YouTube Music');
+  for (let count = 0; count < 2; count++) {
+    await getSearchField(page).fill('ym');
+    await pressButton(page, /^YouTube Music/);
+    await expect(getSearchField(page)).toHaveValue('');
+    await phone.returnToApp();
+  }
+  await phone.restartApp();
+
+  await getSearchField(page).fill('y');
+  await expect(getRowTitles(page).first()).toHaveText('YouTube Music');
+});
+
+test('a tap beside the results closes the overlay', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await openApp({ parameters: { entry: 'overlay' } });
+  await getSearchField(page).fill('bella ortiz');
+  await expect(getRowTitles(page).first()).toHaveText('Bella Ortiz');
+  await page.mouse.click(200, 120);
+  await expect.poll(() => phone.getState('isClosed')).toBe(true);
+});
+
+test("a tap on the overlay's field does not close it", async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await openApp({ parameters: { entry: 'overlay' } });
+  await getSearchField(page).click();
+  await getSearchField(page).pressSequentially('bella o');
+  expect(await phone.getState('isClosed')).toBe(false);
+});
+
+test('dragging a pin changes the order', async ({ page, openApp }) => {
+  await openApp();
+  for (const title of ['Spotify', 'Firefox']) {
+    await getSearchField(page).fill(title);
+    await longPressButton(page, new RegExp(`^${title} App`));
+    await pressButton(page, 'Pin');
+  }
+  await openSettings(page, 'Search behaviour');
+  await pressButton(page, /^Pinned items/);
+
+  const handle = await page
+    .getByRole('button', { name: 'Move Spotify' })
+    .boundingBox();
+  await page.mouse.move(handle.x + 24, handle.y + 24);
+  await page.mouse.down();
+  await page.mouse.move(handle.x + 24, handle.y + 100, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getRowTitles(page)).toHaveText(['Firefox', 'Spotify']);
+});
+
+test('a tap on a slider sets its value', async ({ page, openApp }) => {
+  await openApp();
+  await openSettings(page, 'Search behaviour');
+  const slider = page.getByRole('slider', { name: 'Number of results' });
+  await slider.click({ position: { x: 4, y: 24 } });
+  await expect(slider).toHaveAttribute('aria-valuenow', '5');
+});
