@@ -3,45 +3,55 @@ import type { Match, MatchKind } from './matchers/matcher';
 import { compareItems } from './source-index';
 import type { SearchItem } from './types';
 
+/** Larger than any score, so that a typo follows every literal match. */
+const TYPO_PENALTY = 1000;
+
+/** Among equal scores in one source, the lower rank wins. */
+const KIND_RANKS: Record<MatchKind, number> = {
+  exact: 0,
+  consecutiveInitials: 0,
+  skippingInitials: 1,
+  prefix: 1,
+  substring: 1,
+  phoneNumber: 2,
+  scatteredInitials: 3,
+  typo: 0,
+};
+
 /** A matched entry with everything that decides its rank. */
 export interface Candidate<Item extends SearchItem> {
   entry: Entry<Item>;
   match: Match;
-  kind: MatchKind;
-  isAtStart: boolean;
+  /** Includes the penalty of a typo. */
   score: number;
-  sourceRank: number;
+  tieRank: number;
 }
 
-/** Orders true before false, given that exactly one of two conditions holds. */
-function orderByCondition(holdsForFirst: boolean): number {
-  return holdsForFirst ? -1 : 1;
+export function applyTypoPenalty(kind: MatchKind, score: number): number {
+  return kind === 'typo' ? score - TYPO_PENALTY : score;
+}
+
+/** Packs the tie-breakers into decimal digits, the most significant first. Lower wins. */
+export function calculateTieRank(
+  kind: MatchKind,
+  sourceRank: number,
+  isAtStart: boolean,
+): number {
+  return (
+    (kind === 'exact' ? 0 : 1_000_000) +
+    sourceRank * 100 +
+    KIND_RANKS[kind] * 10 +
+    (isAtStart ? 0 : 1)
+  );
 }
 
 export function compareCandidates(
   a: Candidate<SearchItem>,
   b: Candidate<SearchItem>,
 ): number {
-  if ((a.kind === 'typo') !== (b.kind === 'typo')) {
-    return orderByCondition(a.kind !== 'typo');
-  }
-  if (a.score !== b.score) {
-    return b.score - a.score;
-  }
-  if ((a.kind === 'exact') !== (b.kind === 'exact')) {
-    return orderByCondition(a.kind === 'exact');
-  }
-  if (a.sourceRank !== b.sourceRank) {
-    return a.sourceRank - b.sourceRank;
-  }
-  if (
-    (a.kind === 'consecutiveInitials') !==
-    (b.kind === 'consecutiveInitials')
-  ) {
-    return orderByCondition(a.kind === 'consecutiveInitials');
-  }
-  if (a.isAtStart !== b.isAtStart) {
-    return orderByCondition(a.isAtStart);
-  }
-  return compareItems(a.entry.item, b.entry.item);
+  return (
+    b.score - a.score ||
+    a.tieRank - b.tieRank ||
+    compareItems(a.entry.item, b.entry.item)
+  );
 }

@@ -8,6 +8,9 @@ import {
 /** Text past this length is not searched, which bounds the cost of one item. */
 const MAX_FIELD_LENGTH = 512;
 
+/** In a longer field, initials that skip words are mostly accidents. */
+const MAX_SHORT_FIELD_WORD_COUNT = 5;
+
 export type FieldRole = 'title' | 'digraphTitle' | 'keyword';
 
 export interface Words {
@@ -65,6 +68,10 @@ export function createField(original: string, role: FieldRole): Field {
         ? createWords(text, unsplitStarts)
         : undefined,
   };
+}
+
+export function isLongField(field: Field): boolean {
+  return field.starts.length > MAX_SHORT_FIELD_WORD_COUNT;
 }
 
 /** Any change of type starts a word, except within "Word" and a Hangul syllable. */

@@ -1,151 +1,196 @@
-import type { FoldedText } from './character-folding';
+import { CharacterType, type FoldedText } from './character-folding';
 import type { Entry } from './entry';
-import type { Field } from './field';
+import { isLongField, type Field } from './field';
 import { removeSeparators } from './normalization';
 import { startsWithSeparator } from './query';
 
 /**
- * An index key is a hash of a kind and up to three code units. An entry is listed under
- * all of its keys, and a matcher names keys that each of its matches must have. A
- * collision only adds a candidate, which the matcher then rejects.
+ * An index key is its kind plus a weighted sum of up to five code units. An entry is
+ * listed under all of its keys, and a matcher names keys that each of its matches must
+ * have. A collision only adds a candidate, which the matcher then rejects.
  */
 const KeyKind = {
   wholeText: 0,
-  character: 1,
-  trigram: 2,
-  wordPrefix: 3,
+  substring: 1,
+  wordPrefix: 2,
+  titlePrefix: 3,
   initialsPair: 4,
-  deletion: 5,
+  longFieldInitialsPair: 5,
 } as const;
 
-const KEY_KIND_COUNT = 6;
-const HASH_BASE = 131;
-const MAX_WORD_PREFIX_LENGTH = 3;
+/** Arbitrary primes, one for each position. */
+const WEIGHTS = [1_299_709, 746_773, 350_377, 104_729, 7919];
+const [FIRST_WEIGHT, SECOND_WEIGHT, THIRD_WEIGHT] = WEIGHTS;
 
-/** Deletion keys cover this many leading code units of a word. */
-export const DELETION_WINDOW_LENGTH = 4;
+const WORD_PREFIX_KEY_LENGTH = WEIGHTS.length;
+const SUBSTRING_KEY_LENGTH = 3;
+const TITLE_PREFIX_KEY_LENGTH = 3;
+/** Wildcard keys exist for prefixes of this length and longer. */
+export const MIN_TYPO_KEY_TEXT_LENGTH = 4;
+/** Stands for any code unit: it adds nothing to the sum. */
+const WILDCARD = '\0';
 
-function createKey(kind: number, first: number, second = 0, third = 0): number {
+function createKey(kind: number, text: string, maxLength: number): number {
+  const length = text.length < maxLength ? text.length : maxLength;
+  let key = kind;
+  for (let index = 0; index < length; index++) {
+    key += text.charCodeAt(index) * WEIGHTS[index];
+  }
+  return key;
+}
+
+export function createWholeTextKey(text: string): number {
+  const lastCode = text.charCodeAt(text.length - 1) || 0;
   return (
-    ((first * HASH_BASE + second) * HASH_BASE + third) * KEY_KIND_COUNT + kind
+    createKey(KeyKind.wholeText, text, WEIGHTS.length) + lastCode * text.length
   );
 }
 
-/** The code unit at `index`, or 0 past the end. */
-function getCode(text: string, index: number): number {
-  return text.charCodeAt(index) || 0;
+/** The key of any entry whose title, without separators, starts with `compactText`. */
+export function createTitlePrefixKey(compactText: string): number {
+  return createKey(KeyKind.titlePrefix, compactText, TITLE_PREFIX_KEY_LENGTH);
 }
 
-export function getWholeTextKey(text: string): number {
-  const lastCode = getCode(text, text.length - 1);
-  return createKey(KeyKind.wholeText, getCode(text, 0), lastCode, text.length);
+function createWordPrefixKey(prefix: string): number {
+  return createKey(KeyKind.wordPrefix, prefix, WORD_PREFIX_KEY_LENGTH);
 }
 
-export function addCharacterKeys(keys: number[], text: string): number[] {
-  for (let index = 0; index < text.length; index++) {
-    keys.push(createKey(KeyKind.character, text.charCodeAt(index)));
-  }
+/** Keys of any entry whose text without separators has the non-empty `compactText`. */
+export function listSubstringKeys(compactText: string): number[] {
+  const keys: number[] = [];
+  let start = 0;
+  do {
+    const rest = compactText.slice(start++);
+    keys.push(createKey(KeyKind.substring, rest, SUBSTRING_KEY_LENGTH));
+  } while (start + SUBSTRING_KEY_LENGTH <= compactText.length);
   return keys;
 }
 
-export function addTrigramKeys(keys: number[], text: string): number[] {
-  let first = text.charCodeAt(0);
-  let second = text.charCodeAt(1);
-  for (let index = 2; index < text.length; index++) {
-    const third = text.charCodeAt(index);
-    keys.push(createKey(KeyKind.trigram, first, second, third));
-    first = second;
-    second = third;
+/** Keys of any entry that has each code unit of `text`, separators included. */
+export function listCharacterKeys(text: string): number[] {
+  return text.split('').map(unit => createKey(KeyKind.substring, unit, 1));
+}
+
+/** Keys of any entry with a word that starts with `token`. */
+export function listWordPrefixKeys(token: FoldedText): number[] {
+  const keys = startsWithSeparator(token)
+    ? listCharacterKeys(token.text)
+    : [createWordPrefixKey(token.text)];
+  const compactText = removeSeparators(token);
+  return compactText.length > WORD_PREFIX_KEY_LENGTH
+    ? keys.concat(listSubstringKeys(compactText))
+    : keys;
+}
+
+/** An entry with a word prefix one edit away from `typed` has at least one of these keys. */
+export function listTypoKeys(typed: string): number[] {
+  const editCount = WORD_PREFIX_KEY_LENGTH - 1;
+  // A later edit leaves these code units intact.
+  const keys = [createWordPrefixKey(typed.slice(0, editCount))];
+  for (let index = 0; index < editCount; index++) {
+    const head = typed.slice(0, index);
+    const unit = typed[index];
+    const tail = typed.slice(index + 1, WORD_PREFIX_KEY_LENGTH + 1);
+    keys.push(
+      createWordPrefixKey(head + WILDCARD + tail),
+      createWordPrefixKey(head + WILDCARD + unit + tail),
+      createWordPrefixKey(head + tail),
+      createWordPrefixKey(head + tail.charAt(0) + unit + tail.slice(1)),
+    );
   }
   return keys;
-}
-
-function getWordPrefixKey(text: string, start: number, length: number): number {
-  return createKey(
-    KeyKind.wordPrefix,
-    getCode(text, start),
-    length > 1 ? getCode(text, start + 1) : 0,
-    length > 2 ? getCode(text, start + 2) : 0,
-  );
-}
-
-/** Adds keys of any entry with a word that starts with `token`. */
-export function addWordPrefixKeys(keys: number[], token: FoldedText): number[] {
-  if (startsWithSeparator(token)) {
-    addCharacterKeys(keys, token.text);
-  } else {
-    keys.push(getWordPrefixKey(token.text, 0, token.text.length));
-  }
-  return addTrigramKeys(keys, removeSeparators(token));
-}
-
-function getInitialsPairKey(
-  text: string,
-  first: number,
-  second: number,
-): number {
-  return createKey(
-    KeyKind.initialsPair,
-    text.charCodeAt(first),
-    text.charCodeAt(second),
-  );
 }
 
 /** Keys of any entry that has the code units of `initials` as initials, in order. */
-export function listInitialsKeys(initials: string): number[] {
-  const keys = [getWordPrefixKey(initials, 0, 1)];
+export function listInitialsKeys(
+  initials: string,
+  requiresLongField = false,
+): number[] {
+  const kind = requiresLongField
+    ? KeyKind.longFieldInitialsPair
+    : KeyKind.initialsPair;
+  const keys = [createWordPrefixKey(initials[0])];
   for (let index = 1; index < initials.length; index++) {
-    keys.push(getInitialsPairKey(initials, index - 1, index));
+    keys.push(createKey(kind, initials.slice(index - 1), 2));
   }
   return keys;
 }
 
-/**
- * Adds a key for each way to delete one of the four code units at `start`. Two texts
- * that differ by one edit share at least one of these keys.
- */
-export function addDeletionKeys(
+// The functions below compute the same sums incrementally, since they dominate indexing.
+
+function addSubstringKeys(keys: number[], compactText: string): void {
+  let second = 0;
+  let third = 0;
+  for (let index = compactText.length - 1; index >= 0; index--) {
+    const first = compactText.charCodeAt(index);
+    const unigramKey = KeyKind.substring + first * FIRST_WEIGHT;
+    const bigramKey = unigramKey + second * SECOND_WEIGHT;
+    keys.push(unigramKey, bigramKey, bigramKey + third * THIRD_WEIGHT);
+    third = second;
+    second = first;
+  }
+}
+
+function addSeparatorKeys(keys: number[], { text, types }: Field): void {
+  let index = types.indexOf(CharacterType.separator);
+  while (index >= 0) {
+    keys.push(KeyKind.substring + text.charCodeAt(index) * FIRST_WEIGHT);
+    index = types.indexOf(CharacterType.separator, index + 1);
+  }
+}
+
+/** Adds each prefix of the text at `start`, the longest ones also with each wildcard. */
+function addWordPrefixKeys(keys: number[], text: string, start: number): void {
+  const length = Math.min(text.length - start, WORD_PREFIX_KEY_LENGTH);
+  const terms: number[] = [];
+  let key: number = KeyKind.wordPrefix;
+  for (let index = 0; index < length; index++) {
+    const term = text.charCodeAt(start + index) * WEIGHTS[index];
+    key += term;
+    keys.push(key);
+    if (index + 1 >= MIN_TYPO_KEY_TEXT_LENGTH) {
+      for (let wildcardIndex = 0; wildcardIndex < index; wildcardIndex++) {
+        keys.push(key - terms[wildcardIndex]);
+      }
+    }
+    terms.push(term);
+  }
+}
+
+function addInitialsPairKeys(
   keys: number[],
-  text: string,
-  start: number,
-): number[] {
-  const first = getCode(text, start);
-  const second = getCode(text, start + 1);
-  const third = getCode(text, start + 2);
-  const fourth = getCode(text, start + 3);
-  keys.push(
-    createKey(KeyKind.deletion, second, third, fourth),
-    createKey(KeyKind.deletion, first, third, fourth),
-    createKey(KeyKind.deletion, first, second, fourth),
-    createKey(KeyKind.deletion, first, second, third),
-  );
-  return keys;
+  kind: number,
+  initials: string,
+): void {
+  for (let first = 0; first < initials.length; first++) {
+    const firstKey = kind + initials.charCodeAt(first) * FIRST_WEIGHT;
+    for (let second = first + 1; second < initials.length; second++) {
+      keys.push(firstKey + initials.charCodeAt(second) * SECOND_WEIGHT);
+    }
+  }
 }
 
 function addFieldKeys(keys: number[], field: Field): void {
-  const { text, starts, initials } = field;
-  keys.push(getWholeTextKey(text));
-  addCharacterKeys(keys, text);
-  addTrigramKeys(keys, field.compactText);
-  starts.forEach((start, wordIndex) => {
-    for (let length = 1; length <= MAX_WORD_PREFIX_LENGTH; length++) {
-      keys.push(getWordPrefixKey(text, start, length));
+  const { text, compactText, initials } = field;
+  keys.push(createWholeTextKey(text));
+  addSeparatorKeys(keys, field);
+  addSubstringKeys(keys, compactText);
+  field.starts.forEach(start => addWordPrefixKeys(keys, text, start));
+  addInitialsPairKeys(keys, KeyKind.initialsPair, initials);
+  if (isLongField(field)) {
+    addInitialsPairKeys(keys, KeyKind.longFieldInitialsPair, initials);
+  }
+  if (field.role !== 'keyword') {
+    for (let length = 1; length <= TITLE_PREFIX_KEY_LENGTH; length++) {
+      keys.push(createKey(KeyKind.titlePrefix, compactText, length));
     }
-    addDeletionKeys(keys, text, start);
-    for (let earlierIndex = 0; earlierIndex < wordIndex; earlierIndex++) {
-      keys.push(getInitialsPairKey(initials, earlierIndex, wordIndex));
-    }
-  });
+  }
 }
 
 /** All keys of `entry`, possibly with duplicates. */
 export function listEntryKeys(entry: Entry): number[] {
   const keys: number[] = [];
-  for (const field of entry.fields) {
-    addFieldKeys(keys, field);
-  }
-  for (const phoneNumber of entry.phoneNumbers) {
-    addTrigramKeys(keys, phoneNumber.digits);
-  }
+  entry.fields.forEach(field => addFieldKeys(keys, field));
+  entry.phoneNumbers.forEach(({ digits }) => addSubstringKeys(keys, digits));
   return keys;
 }

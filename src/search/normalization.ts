@@ -59,14 +59,6 @@ export function normalizeText(text: string): string {
   return normalizeWithOffsets(text).text;
 }
 
-export function sliceFoldedText(
-  { text, types }: FoldedText,
-  start: number,
-  end?: number,
-): FoldedText {
-  return { text: text.slice(start, end), types: types.slice(start, end) };
-}
-
 /** Keeps the letters and digits. */
 export function removeSeparators({ text, types }: FoldedText): string {
   const words: string[] = [];

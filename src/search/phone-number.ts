@@ -1,8 +1,6 @@
 import { normalizeText } from './normalization';
 
-/** Every match shares at least this many trailing digits with the query. */
-export const MIN_PHONE_DIGIT_COUNT = 3;
-
+const MIN_PHONE_DIGIT_COUNT = 3;
 const MAX_COUNTRY_CODE_LENGTH = 3;
 /** From this length, a number typed without a plus may include a country code. */
 const MIN_FULL_NUMBER_LENGTH = 11;
@@ -36,6 +34,17 @@ export function parsePhoneNumber(text: string): PhoneNumber | undefined {
   return phoneNumber.digits.length >= MIN_PHONE_DIGIT_COUNT
     ? phoneNumber
     : undefined;
+}
+
+/** The digits that every match has. A typed country code or trunk prefix may be absent. */
+export function getRequiredDigits(typed: PhoneNumber): string {
+  const prefixLength =
+    typed.digits.length -
+    typed.significantDigits.length +
+    MAX_COUNTRY_CODE_LENGTH;
+  return typed.digits.slice(
+    Math.min(prefixLength, typed.digits.length - MIN_PHONE_DIGIT_COUNT),
+  );
 }
 
 /** Compares digits, allowing one side a country code where the other has a trunk prefix. */

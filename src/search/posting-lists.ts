@@ -2,38 +2,22 @@ import type { Entry } from './entry';
 import { listEntryKeys } from './index-keys';
 import type { SlicedTask } from './sliced-task';
 
-const BUCKETS_PER_ENTRY = 16;
-/** A prime, so that keys spread evenly. */
-const MAX_BUCKET_COUNT = 65_521;
-const BUCKETS_PER_STEP = 512;
+const BUCKETS_PER_ENTRY = 48;
+const MAX_BUCKET_COUNT = 499_979;
+const BUCKETS_PER_STEP = 4096;
 const MAX_UINT16_ENTRY_COUNT = 2 ** 16;
 
+/** Ascending entry indexes. */
 export type PostingList = Uint16Array | Uint32Array;
 
-/** For each hash bucket of index keys, the ascending indexes of its entries. */
+/** A posting list for each hash bucket of index keys. */
 export interface PostingLists {
   /** Bucket `n` spans `entryIndexes` from `offsets[n]` to `offsets[n + 1]`. */
   offsets: Uint32Array;
   entryIndexes: PostingList;
 }
 
-/** Returns the number of buckets that did not list `entryIndex` yet. */
-function addPostings(
-  buckets: (number[] | undefined)[],
-  keys: readonly number[],
-  entryIndex: number,
-): number {
-  let addedCount = 0;
-  for (let index = 0; index < keys.length; index++) {
-    const bucket = (buckets[keys[index] % buckets.length] ??= []);
-    if (bucket[bucket.length - 1] !== entryIndex) {
-      bucket.push(entryIndex);
-      addedCount++;
-    }
-  }
-  return addedCount;
-}
-
+/** A counting sort of every entry's keys by bucket. */
 export function* buildPostingLists(
   entries: readonly Entry[],
 ): SlicedTask<PostingLists> {
@@ -41,52 +25,41 @@ export function* buildPostingLists(
     entries.length * BUCKETS_PER_ENTRY + 1,
     MAX_BUCKET_COUNT,
   );
-  const buckets = new Array<number[] | undefined>(bucketCount).fill(undefined);
-  let postingCount = 0;
-  for (let index = 0; index < entries.length; index++) {
-    postingCount += addPostings(buckets, listEntryKeys(entries[index]), index);
+  const offsets = new Uint32Array(bucketCount + 1);
+  const lastEntryIndexes = new Int32Array(bucketCount).fill(-1);
+  const bucketsByEntry: Uint32Array[] = [];
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+    const keys = listEntryKeys(entries[entryIndex]);
+    const buckets: number[] = [];
+    for (let index = 0; index < keys.length; index++) {
+      const bucket = keys[index] % bucketCount;
+      if (lastEntryIndexes[bucket] !== entryIndex) {
+        lastEntryIndexes[bucket] = entryIndex;
+        offsets[bucket]++;
+        buckets.push(bucket);
+      }
+    }
+    bucketsByEntry.push(new Uint32Array(buckets));
     yield;
   }
 
-  const offsets = new Uint32Array(bucketCount + 1);
-  const entryIndexes =
-    entries.length <= MAX_UINT16_ENTRY_COUNT
-      ? new Uint16Array(postingCount)
-      : new Uint32Array(postingCount);
-  for (let index = 0; index < bucketCount; index++) {
-    const bucket = buckets[index] ?? [];
-    entryIndexes.set(bucket, offsets[index]);
-    offsets[index + 1] = offsets[index] + bucket.length;
-    if (index % BUCKETS_PER_STEP === 0) {
+  // Each count becomes its bucket's end, and filling backwards moves that to the start.
+  for (let bucket = 1; bucket <= bucketCount; bucket++) {
+    offsets[bucket] += offsets[bucket - 1];
+    if (bucket % BUCKETS_PER_STEP === 0) {
       yield;
     }
   }
-  return { offsets, entryIndexes };
-}
-
-/** The shortest list of each key set, without empty and repeated lists. */
-export function selectPostingLists(
-  { offsets, entryIndexes }: PostingLists,
-  keySets: readonly (readonly number[])[],
-): PostingList[] {
-  const bucketCount = offsets.length - 1;
-  const selectedBuckets: number[] = [];
-  for (const keys of keySets) {
-    let shortestBucket = 0;
-    let shortestLength = Infinity;
-    for (let index = 0; index < keys.length && shortestLength > 0; index++) {
-      const bucket = keys[index] % bucketCount;
-      const length = offsets[bucket + 1] - offsets[bucket];
-      if (length < shortestLength) {
-        shortestBucket = bucket;
-        shortestLength = length;
-      }
+  const entryIndexes =
+    entries.length <= MAX_UINT16_ENTRY_COUNT
+      ? new Uint16Array(offsets[bucketCount])
+      : new Uint32Array(offsets[bucketCount]);
+  for (let entryIndex = entries.length - 1; entryIndex >= 0; entryIndex--) {
+    const buckets = bucketsByEntry[entryIndex];
+    for (let index = buckets.length - 1; index >= 0; index--) {
+      entryIndexes[--offsets[buckets[index]]] = entryIndex;
     }
-    if (shortestLength > 0 && !selectedBuckets.includes(shortestBucket)) {
-      selectedBuckets.push(shortestBucket);
-    }
+    yield;
   }
-  return selectedBuckets.map(bucket =>
-    entryIndexes.subarray(offsets[bucket], offsets[bucket + 1]),
-  );
+  return { offsets, entryIndexes };
 }

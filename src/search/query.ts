@@ -1,9 +1,5 @@
 import { CharacterType, type FoldedText } from './character-folding';
-import {
-  normalizeWithOffsets,
-  removeSeparators,
-  sliceFoldedText,
-} from './normalization';
+import { normalizeWithOffsets, removeSeparators } from './normalization';
 import { parsePhoneNumber, type PhoneNumber } from './phone-number';
 
 /** A longer query matches nothing and teaches nothing. */
@@ -46,11 +42,14 @@ export function parseQuery(original: string): Query | undefined {
   };
 }
 
-export function splitTokens(folded: FoldedText): FoldedText[] {
+function splitTokens({ text, types }: FoldedText): FoldedText[] {
   let start = 0;
-  return folded.text.split(' ').map(({ length }) => {
-    const token = sliceFoldedText(folded, start, start + length);
-    start += length + 1;
+  return text.split(' ').map(word => {
+    const token = {
+      text: word,
+      types: types.slice(start, start + word.length),
+    };
+    start += word.length + 1;
     return token;
   });
 }

@@ -1,22 +1,105 @@
+import type { UsageRecord } from '../model/usage';
+import { createCharacterMask } from './character-mask';
 import type { Entry } from './entry';
-import type { RankingSignals } from './scoring';
+import { calculateMaxUnrelatedBonus, type RankingSignals } from './scoring';
 import type { SourceIndex } from './source-index';
 import type { RankingContext, SearchItem } from './types';
 
 /** An entry that usage or a pin may lift above its match weight. */
 export interface BoostedEntry<Item extends SearchItem> extends RankingSignals {
   entry: Entry<Item>;
-  sourceRank: number;
+  /** A character mask of the entry's initials and its learned queries' first letters. */
+  relatedMask: number;
+  maxUnrelatedBonus: number;
+}
+
+export interface ScopedSource<
+  Item extends SearchItem,
+> extends SourceIndex<Item> {
+  /** 0 for the source with the highest priority. */
+  rank: number;
+  /** Without hidden items. */
+  boostedEntries: BoostedEntry<Item>[];
 }
 
 /** What a search needs that does not change between keystrokes. */
 export interface RankingScope<Item extends SearchItem> {
   context: RankingContext;
-  /** The enabled sources, highest priority first. */
-  sourceIndexes: readonly SourceIndex<Item>[];
-  /** Without hidden items. */
-  boostedEntries: readonly BoostedEntry<Item>[];
-  boostedOrHiddenIds: ReadonlySet<string>;
+  sources: readonly ScopedSource<Item>[];
+  /** Holds undefined for a hidden item, so that one lookup excludes both from a scan. */
+  boostedOrHidden: ReadonlyMap<Entry<Item>, BoostedEntry<Item> | undefined>;
+}
+
+const queryMasks = new WeakMap<UsageRecord, number>();
+
+/** Memoized, because a launch replaces the scope but only one record. */
+function getQueryMask(record: UsageRecord): number {
+  let mask = queryMasks.get(record);
+  if (mask === undefined) {
+    const rows = [...record.queryCounts, ...record.recentLaunches];
+    mask = createCharacterMask(rows.map(row => row.query.charAt(0)).join(''));
+    queryMasks.set(record, mask);
+  }
+  return mask;
+}
+
+function createBoostedEntry<Item extends SearchItem>(
+  entry: Entry<Item>,
+  record: UsageRecord | undefined,
+  context: RankingContext,
+): BoostedEntry<Item> {
+  const systemUsage = context.systemUsage.get(entry.item.id);
+  const isPinned = context.pinnedIds.has(entry.item.id);
+  return {
+    entry,
+    record,
+    systemUsage,
+    isPinned,
+    // eslint-disable-next-line no-bitwise -- The union of two bit sets.
+    relatedMask: entry.initialsMask | (record ? getQueryMask(record) : 0),
+    maxUnrelatedBonus: calculateMaxUnrelatedBonus({
+      record,
+      systemUsage,
+      isPinned,
+    }),
+  };
+}
+
+export function createRankingScope<Item extends SearchItem>(
+  sourceIndexes: readonly SourceIndex<Item>[],
+  context: RankingContext,
+): RankingScope<Item> {
+  const sources = sourceIndexes.map(
+    (sourceIndex, rank): ScopedSource<Item> => ({
+      ...sourceIndex,
+      rank,
+      boostedEntries: [],
+    }),
+  );
+  const boostedOrHidden = new Map<
+    Entry<Item>,
+    BoostedEntry<Item> | undefined
+  >();
+  for (const { entriesById, boostedEntries } of sources) {
+    const addBoostedEntry = (id: string, record?: UsageRecord): void => {
+      const entry = entriesById.get(id);
+      if (entry !== undefined && !boostedOrHidden.has(entry)) {
+        const boosted = createBoostedEntry(entry, record, context);
+        boostedOrHidden.set(entry, boosted);
+        boostedEntries.push(boosted);
+      }
+    };
+    context.hiddenIds.forEach(id => {
+      const entry = entriesById.get(id);
+      if (entry !== undefined) {
+        boostedOrHidden.set(entry, undefined);
+      }
+    });
+    context.usage.records.forEach(record => addBoostedEntry(record.id, record));
+    context.systemUsage.forEach((_, id) => addBoostedEntry(id));
+    context.pinnedIds.forEach(id => addBoostedEntry(id));
+  }
+  return { context: { ...context }, sources, boostedOrHidden };
 }
 
 export function isScopeCurrent(
@@ -30,48 +113,6 @@ export function isScopeCurrent(
     previous.hiddenIds === context.hiddenIds &&
     previous.sources === context.sources
   );
-}
-
-export function createRankingScope<Item extends SearchItem>(
-  sourceIndexes: readonly SourceIndex<Item>[],
-  context: RankingContext,
-): RankingScope<Item> {
-  const { usage, systemUsage, pinnedIds, hiddenIds } = context;
-  const boostedEntries: BoostedEntry<Item>[] = [];
-  const boostedOrHiddenIds = new Set(hiddenIds);
-
-  const addBoostedEntry = (
-    id: string,
-    record: RankingSignals['record'],
-  ): void => {
-    if (boostedOrHiddenIds.has(id)) {
-      return;
-    }
-    boostedOrHiddenIds.add(id);
-    for (let sourceRank = 0; sourceRank < sourceIndexes.length; sourceRank++) {
-      const entry = sourceIndexes[sourceRank].entriesById.get(id);
-      if (entry !== undefined) {
-        boostedEntries.push({
-          entry,
-          sourceRank,
-          record,
-          systemUsage: systemUsage.get(id),
-          isPinned: pinnedIds.has(id),
-        });
-        return;
-      }
-    }
-  };
-  usage.records.forEach(record => addBoostedEntry(record.id, record));
-  systemUsage.forEach((_, id) => addBoostedEntry(id, undefined));
-  pinnedIds.forEach(id => addBoostedEntry(id, undefined));
-
-  return {
-    context: { ...context },
-    sourceIndexes,
-    boostedEntries,
-    boostedOrHiddenIds,
-  };
 }
 
 export function isExpired({ expiresAt }: SearchItem, now: number): boolean {

@@ -69,16 +69,29 @@ function countPrefixLaunches(
   return count;
 }
 
+function countTotalLaunches({ record, systemUsage }: RankingSignals): number {
+  return (
+    (record ? record.launchCount : 0) +
+    (systemUsage ? countSeededLaunches(systemUsage) : 0)
+  );
+}
+
+/** In either mode, the most that signals add to a match that no launch is related to. */
+export function calculateMaxUnrelatedBonus(signals: RankingSignals): number {
+  return (
+    TOTAL_COUNT_FACTOR * Math.log(1 + countTotalLaunches(signals)) +
+    RECENT_USE_BONUS +
+    (signals.isPinned ? PIN_BONUS : 0)
+  );
+}
+
 function createFrequencyScorer({ text }: Query, now: number): Scorer {
   return (signals, matchWeight) => {
-    const { record, systemUsage, isPinned } = signals;
+    const { record, isPinned } = signals;
     const prefixCount = record ? countPrefixLaunches(record, text) : 0;
-    const totalCount =
-      (record ? record.launchCount : 0) +
-      (systemUsage ? countSeededLaunches(systemUsage) : 0);
     return (
       matchWeight * (1 + Math.log(1 + prefixCount)) +
-      TOTAL_COUNT_FACTOR * Math.log(1 + totalCount) +
+      TOTAL_COUNT_FACTOR * Math.log(1 + countTotalLaunches(signals)) +
       (calculateLastUseAge(signals, now) < DAY_MS ? RECENT_USE_BONUS : 0) +
       (isPinned ? PIN_BONUS : 0)
     );

@@ -2,7 +2,7 @@ import type { Entry } from './entry';
 import { createHighlights } from './highlights';
 import { createMatcherTiers } from './matchers/create-matchers';
 import type { Matcher } from './matchers/matcher';
-import { selectPostingLists } from './posting-lists';
+import { selectPostings } from './posting-selection';
 import { MAX_QUERY_LENGTH, parseQuery } from './query';
 import { rankCandidates } from './ranking';
 import {
@@ -93,9 +93,8 @@ export class SearchIndex<Item extends SearchItem> {
   listLikelyItems(context: RankingContext): Item[] {
     const { now, limit } = context;
     return this.getScope(context)
-      .boostedEntries.filter(
-        ({ entry, isPinned }) => !isPinned && !isExpired(entry.item, now),
-      )
+      .sources.flatMap(source => source.boostedEntries)
+      .filter(({ entry, isPinned }) => !isPinned && !isExpired(entry.item, now))
       .map(boosted => ({
         item: boosted.entry.item,
         activation: calculateActivation(
@@ -149,15 +148,13 @@ function findAllMatches(
   matchers: readonly Matcher[],
 ): Set<Entry> {
   const matches = new Set<Entry>();
-  for (const { keySets, matchEntry } of matchers) {
-    for (const postingList of selectPostingLists(postingLists, keySets)) {
-      postingList.forEach(entryIndex => {
-        const entry = entries[entryIndex];
-        if (!matches.has(entry) && matchEntry(entry) !== undefined) {
-          matches.add(entry);
-        }
-      });
-    }
+  for (const { condition, matchEntry } of matchers) {
+    selectPostings(postingLists, condition).forEach(entryIndex => {
+      const entry = entries[entryIndex];
+      if (!matches.has(entry) && matchEntry(entry) !== undefined) {
+        matches.add(entry);
+      }
+    });
   }
   return matches;
 }

@@ -1,25 +1,42 @@
 import type { Query } from '../query';
 import type { MatchingOptions } from '../types';
 import { createExactMatcher } from './exact-matcher';
-import { createInitialsMatchers } from './initials-matchers';
+import {
+  createConsecutiveInitialsMatcher,
+  createScatteredInitialsMatcher,
+  createSkippingInitialsMatcher,
+} from './initials-matchers';
 import type { Matcher } from './matcher';
-import { createPartialMatcher } from './partial-matcher';
+import { createPhoneNumberMatcher } from './phone-number-matcher';
 import { createPrefixMatcher } from './prefix-matcher';
+import { createSubstringMatcher } from './substring-matcher';
 import { allowsTypo, createTypoMatcher } from './typo-matcher';
 
 /**
  * The matchers in tiers, best first. An entry's match is that of the first matcher that
- * accepts it. Source priority decides within a tier, before the matchers' order does.
+ * accepts it. Within a tier, source priority decides before the matchers' order does.
  */
 export function createMatcherTiers(
   query: Query,
   options: MatchingOptions,
 ): Matcher[][] {
-  return [
+  const mayBeInitials = options.initials && query.text === query.compactText;
+  const maySkipWords = mayBeInitials && query.text.length > 1;
+  const tiers = [
     [createExactMatcher(query)],
-    options.initials ? createInitialsMatchers(query) : [],
-    [createPrefixMatcher(query)],
-    [createPartialMatcher(query, options)],
-    options.typos && allowsTypo(query) ? [createTypoMatcher(query)] : [],
+    [
+      mayBeInitials && createConsecutiveInitialsMatcher(query),
+      maySkipWords && createSkippingInitialsMatcher(query),
+    ],
+    // A single letter that starts a word is an initial already.
+    [(!mayBeInitials || maySkipWords) && createPrefixMatcher(query)],
+    [
+      options.substring && createSubstringMatcher(query),
+      query.phoneNumber !== undefined &&
+        createPhoneNumberMatcher(query.phoneNumber),
+      maySkipWords && createScatteredInitialsMatcher(query),
+    ],
+    [options.typos && allowsTypo(query) && createTypoMatcher(query)],
   ];
+  return tiers.map(tier => tier.filter(matcher => matcher !== false));
 }

@@ -1,12 +1,7 @@
 import { createCharacterMask } from '../character-mask';
-import { getWholeTextKey } from '../index-keys';
+import { createWholeTextKey } from '../index-keys';
 import type { Query } from '../query';
-import {
-  matchFields,
-  MatchWeight,
-  type FieldMatcher,
-  type Matcher,
-} from './matcher';
+import { matchFields, type FieldMatcher, type Matcher } from './matcher';
 
 /** Matches a whole title or keyword. */
 export function createExactMatcher({ text, firstLetter }: Query): Matcher {
@@ -14,8 +9,8 @@ export function createExactMatcher({ text, firstLetter }: Query): Matcher {
     field.text === text ? [{ start: 0, end: text.length }] : undefined;
   return {
     kind: 'exact',
-    weight: MatchWeight.exact,
-    keySets: [[getWholeTextKey(text)]],
+    titlePrefix: firstLetter,
+    condition: { keys: [createWholeTextKey(text)] },
     initialsMask: createCharacterMask(firstLetter),
     matchEntry: entry => matchFields(entry, matchField),
   };

@@ -1,21 +1,14 @@
 import { createCharacterMask } from '../character-mask';
-import type { Field, Words } from '../field';
+import { isLongField, type Words } from '../field';
 import { listInitialsKeys } from '../index-keys';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import {
   matchFields,
-  MatchWeight,
   type FieldMatcher,
   type Matcher,
+  type MatchKind,
 } from './matcher';
-
-/** In a longer title, initials that skip words are mostly accidents. */
-const MAX_SHORT_FIELD_WORD_COUNT = 5;
-
-export function isLongField(field: Field): boolean {
-  return field.starts.length > MAX_SHORT_FIELD_WORD_COUNT;
-}
 
 function findConsecutiveInitials(
   words: Words,
@@ -34,7 +27,7 @@ function findConsecutiveInitials(
 }
 
 /** Finds `initials` in order, with any words between them. */
-export function findSkippingInitials(
+function findSkippingInitials(
   words: Words,
   initials: string,
 ): TextRange[] | undefined {
@@ -54,29 +47,41 @@ export function findSkippingInitials(
   return ranges;
 }
 
-/** Consecutive initials, then initials that skip words of a short title. */
-export function createInitialsMatchers({ text }: Query): Matcher[] {
-  const keySets = [listInitialsKeys(text)];
-  const initialsMask = createCharacterMask(text);
-  const matchConsecutive: FieldMatcher = field =>
-    findConsecutiveInitials(field, text) ??
-    (field.unsplitWords && findConsecutiveInitials(field.unsplitWords, text));
-  const matchSkipping: FieldMatcher = field =>
-    isLongField(field) ? undefined : findSkippingInitials(field, text);
-  return [
-    {
-      kind: 'consecutiveInitials',
-      weight: MatchWeight.initials,
-      keySets,
-      initialsMask,
-      matchEntry: entry => matchFields(entry, matchConsecutive),
-    },
-    {
-      kind: 'skippingInitials',
-      weight: MatchWeight.initials,
-      keySets,
-      initialsMask,
-      matchEntry: entry => matchFields(entry, matchSkipping),
-    },
-  ];
+function createInitialsMatcher(
+  kind: MatchKind,
+  { text, firstLetter }: Query,
+  matchField: FieldMatcher,
+): Matcher {
+  return {
+    kind,
+    condition: { keys: listInitialsKeys(text, kind === 'scatteredInitials') },
+    titlePrefix: firstLetter,
+    initialsMask: createCharacterMask(text),
+    matchEntry: entry => matchFields(entry, matchField),
+  };
+}
+
+export function createConsecutiveInitialsMatcher(query: Query): Matcher {
+  const { text } = query;
+  return createInitialsMatcher(
+    'consecutiveInitials',
+    query,
+    field =>
+      findConsecutiveInitials(field, text) ??
+      (field.unsplitWords && findConsecutiveInitials(field.unsplitWords, text)),
+  );
+}
+
+/** Matches initials that skip words of a short field. */
+export function createSkippingInitialsMatcher(query: Query): Matcher {
+  return createInitialsMatcher('skippingInitials', query, field =>
+    isLongField(field) ? undefined : findSkippingInitials(field, query.text),
+  );
+}
+
+/** Matches initials that skip words of a long field. */
+export function createScatteredInitialsMatcher(query: Query): Matcher {
+  return createInitialsMatcher('scatteredInitials', query, field =>
+    isLongField(field) ? findSkippingInitials(field, query.text) : undefined,
+  );
 }

@@ -1,22 +1,20 @@
 import type { Entry } from '../entry';
 import type { Field } from '../field';
+import type { KeyCondition } from '../posting-selection';
 import type { TextRange } from '../types';
 
-export const MatchWeight = {
+export const MATCH_WEIGHTS = {
   exact: 3,
-  initials: 3,
+  consecutiveInitials: 3,
+  skippingInitials: 3,
   prefix: 2,
-  partial: 1,
+  substring: 1,
+  phoneNumber: 1,
+  scatteredInitials: 1,
   typo: 1,
 } as const;
 
-export type MatchKind =
-  | 'exact'
-  | 'consecutiveInitials'
-  | 'skippingInitials'
-  | 'prefix'
-  | 'partial'
-  | 'typo';
+export type MatchKind = keyof typeof MATCH_WEIGHTS;
 
 export interface Match {
   /** Undefined for a phone number. */
@@ -28,9 +26,10 @@ export interface Match {
 /** One kind of match for one query. */
 export interface Matcher {
   kind: MatchKind;
-  weight: number;
-  /** Every match has all index keys of at least one of these sets. */
-  keySets: readonly (readonly number[])[];
+  /** Every match meets this. */
+  condition: KeyCondition;
+  /** Every match at the start of a title starts the title's `compactText` with this. */
+  titlePrefix: string;
   /** Every match has these bits in its `initialsMask`. */
   initialsMask: number;
   matchEntry: (entry: Entry) => Match | undefined;

@@ -2,13 +2,13 @@ import type { FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
 import type { Entry } from '../entry';
 import type { Field } from '../field';
-import { addWordPrefixKeys } from '../index-keys';
+import { listWordPrefixKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
+import type { KeyCondition } from '../posting-selection';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import {
   matchFields,
-  MatchWeight,
   type FieldMatcher,
   type Match,
   type Matcher,
@@ -69,8 +69,13 @@ export function sortRanges(ranges: TextRange[]): TextRange[] {
   return ranges.sort((a, b) => a.start - b.start);
 }
 
+export function createPrefixCondition(token: FoldedText): KeyCondition {
+  return { keys: listWordPrefixKeys(token) };
+}
+
 /** Matches the query, or each of its tokens in any order, at the start of a word. */
-export function createPrefixMatcher({ text, tokens }: Query): Matcher {
+export function createPrefixMatcher(query: Query): Matcher {
+  const { text, compactText, firstLetter, tokens } = query;
   const prefixes = sortPrefixes(tokens);
   const matchTokens: FieldMatcher = field => {
     const ranges = findWordPrefixes(field, prefixes);
@@ -92,8 +97,8 @@ export function createPrefixMatcher({ text, tokens }: Query): Matcher {
   };
   return {
     kind: 'prefix',
-    weight: MatchWeight.prefix,
-    keySets: [tokens.reduce(addWordPrefixKeys, [])],
+    titlePrefix: tokens.length > 1 ? firstLetter : compactText,
+    condition: { allOf: tokens.map(createPrefixCondition) },
     initialsMask: createCharacterMask(
       tokens.map(token => removeSeparators(token).charAt(0)).join(''),
     ),
