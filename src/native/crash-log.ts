@@ -10,7 +10,7 @@ export const crashLog: CrashLog = {
     NativeCrashLog.saveCrash(stackTrace);
   },
   takeCrashes: () => NativeCrashLog.takeCrashes(),
-  watchUncaughtErrors(listener) {
+  subscribeToUncaughtErrors(listener) {
     const previousHandler = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {
       try {
@@ -19,5 +19,6 @@ export const crashLog: CrashLog = {
         previousHandler(error, isFatal);
       }
     });
+    return () => ErrorUtils.setGlobalHandler(previousHandler);
   },
 };

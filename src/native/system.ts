@@ -17,7 +17,6 @@ export function createStorage(): Storage {
   return {
     getItem: key => database.getItem(key),
     setItems: entries => database.setMany(entries),
-    removeItems: keys => database.removeMany(keys),
   };
 }
 
