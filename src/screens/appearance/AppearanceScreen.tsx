@@ -1,6 +1,73 @@
-import React from 'react';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import React, { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastProvider';
+import { t } from '../../i18n';
+import { DEFAULT_THEME, themeSchema } from '../../model/theme';
+import { themeChanged } from '../../store/appearance/appearance-slices';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ThemePreview } from './components/ThemePreview';
+import { ColorSection } from './sections/ColorSection';
+import { LayoutSection } from './sections/LayoutSection';
+import { ResultsSection } from './sections/ResultsSection';
+
+/** Below this height, in dp, a fixed preview would leave too little for the controls. */
+const MIN_HEIGHT_FOR_FIXED_PREVIEW = 600;
 
 export function AppearanceScreen(): React.JSX.Element {
-  return <Screen title="Appearance">{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const theme = useAppSelector(state => state.theme);
+  const [isPreviewFixed, setIsPreviewFixed] = useState(true);
+  const isDefault = themeSchema
+    .keyof()
+    .options.every(name => theme[name] === DEFAULT_THEME[name]);
+
+  function handleReset(): void {
+    dispatch(themeChanged(DEFAULT_THEME));
+    showToast({
+      message: t('appearance.resetDone'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => dispatch(themeChanged(theme)),
+      },
+    });
+  }
+
+  return (
+    <Screen title={t('appearance.title')} isScrollable={false}>
+      <View
+        className="flex-1 pt-1"
+        onLayout={({ nativeEvent }) =>
+          setIsPreviewFixed(
+            nativeEvent.layout.height >= MIN_HEIGHT_FOR_FIXED_PREVIEW,
+          )
+        }
+      >
+        {isPreviewFixed && (
+          <View className="px-3 pb-3">
+            <ThemePreview />
+          </View>
+        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-3 pb-6"
+        >
+          {!isPreviewFixed && <ThemePreview />}
+          <ColorSection />
+          <LayoutSection />
+          <ResultsSection />
+          <Button
+            variant="secondary"
+            icon={RotateCcw}
+            label={t('appearance.reset')}
+            isDisabled={isDefault}
+            onPress={handleReset}
+          />
+        </ScrollView>
+      </View>
+    </Screen>
+  );
 }
