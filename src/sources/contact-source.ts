@@ -60,8 +60,9 @@ function createShortcut(key: string, rows: ContactRow[]): Shortcut[] {
     ...listValues(rows, MIME_TYPES.nickname),
     ...listValues(rows, MIME_TYPES.company),
   ].map(({ value }) => value);
-  const addresses = [...phones, ...emails].map(({ value }) => value);
-  const title = firstRow.displayName?.trim() || otherNames[0] || addresses[0];
+  const mainAddress: ContactAddress | undefined = phones[0] ?? emails[0];
+  const title =
+    firstRow.displayName?.trim() || otherNames[0] || mainAddress?.value;
   if (!title) {
     return [];
   }
@@ -70,7 +71,7 @@ function createShortcut(key: string, rows: ContactRow[]): Shortcut[] {
       id: createShortcutId('contact', key),
       source: 'contact',
       title,
-      subtitle: addresses.find(address => address !== title),
+      subtitle: mainAddress?.label ?? mainAddress?.value,
       keywords: [...new Set(otherNames)].filter(name => name !== title),
       phoneNumbers: phones.map(({ value }) => value),
       icon: {

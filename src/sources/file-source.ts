@@ -51,7 +51,7 @@ export const fileSource: Source = {
   id: 'file',
   permission: 'files',
   // MediaStore reports each step of a download or a recording.
-  debounceMs: 1000,
+  debounceMs: 1500,
   async load({ services, isSuperseded }) {
     const shortcuts = new Map<string, Shortcut>();
     for (const group of FILE_GROUPS) {

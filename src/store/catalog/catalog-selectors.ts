@@ -7,9 +7,13 @@ import type {
   PermissionId,
   PermissionStatus,
 } from '../../services/permissions';
-import { SOURCES } from '../../sources/source-list';
+import { findSource, SOURCES } from '../../sources/source-list';
 import type { RootState } from '../types';
-import { INITIAL_SOURCE_STATE, type SourceState } from './catalog-slice';
+import {
+  INITIAL_SOURCE_STATE,
+  type SourceState,
+  type SourceStatus,
+} from './catalog-slice';
 
 export function selectSourceState(
   state: RootState,
@@ -54,12 +58,25 @@ export const selectSystemUsage = createSelector(
   },
 );
 
-/** Whether any source is being read, or is about to be. */
+/** A source that Keyhop stores itself is always `ready`. */
+export function selectSourceStatus(
+  state: RootState,
+  source: SourceId,
+): SourceStatus {
+  return findSource(source) ? selectSourceState(state, source).status : 'ready';
+}
+
+/** Whether `source` is being read, or is about to be. */
+export function selectIsSourceLoading(
+  state: RootState,
+  source: SourceId,
+): boolean {
+  const { loadId, isStale } = selectSourceState(state, source);
+  return findSource(source) !== undefined && (loadId !== null || isStale);
+}
+
 export function selectIsCatalogLoading(state: RootState): boolean {
-  return SOURCES.some(({ id }) => {
-    const { loadId, isStale } = selectSourceState(state, id);
-    return loadId !== null || isStale;
-  });
+  return SOURCES.some(({ id }) => selectIsSourceLoading(state, id));
 }
 
 /** Undefined until Android has answered. */

@@ -1,0 +1,94 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { t } from '../../i18n';
+import { describeLaunchFailure } from '../../launch/launch-target';
+import { createShortcutId, type Shortcut } from '../../model/shortcut';
+import { SOURCE_IDS, type SourceId } from '../../model/source';
+import type { PermissionId } from '../../services/permissions';
+import { findSource } from '../../sources/source-list';
+import {
+  selectIsSourceLoading,
+  selectSourceStatus,
+} from '../../store/catalog/catalog-selectors';
+import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
+import { launch } from '../../store/search/launch';
+import { selectSourceShortcuts } from '../../store/search/source-selectors';
+
+export interface LaunchFailure {
+  title: string;
+  message: string;
+  /** The permission without which the shortcut cannot be found. */
+  permission?: PermissionId;
+}
+
+function useShortcut(id: string, source?: SourceId): Shortcut | undefined {
+  const shortcuts = useAppSelector(
+    state => source && selectSourceShortcuts(state, source),
+  );
+  return useMemo(
+    () => shortcuts?.find(shortcut => shortcut.id === id),
+    [shortcuts, id],
+  );
+}
+
+/** Why `source` lacks a shortcut. Undefined while it may still find it. */
+function useLookupFailure(source?: SourceId): LaunchFailure | undefined {
+  const status = useAppSelector(
+    state => source && selectSourceStatus(state, source),
+  );
+  const isLoading = useAppSelector(
+    state => source && selectIsSourceLoading(state, source),
+  );
+  if (isLoading) {
+    return undefined;
+  }
+  const title = t('sources.launch.unavailableTitle');
+  switch (status) {
+    case 'needs_permission':
+      return {
+        title,
+        message: t('sources.launch.permissionMessage'),
+        permission: source && findSource(source)?.permission,
+      };
+    case 'failed':
+      return { title, message: t('common.launchFailure.other') };
+    default:
+      return {
+        title: t('sources.launch.missingTitle'),
+        message: t('sources.launch.missingMessage'),
+      };
+  }
+}
+
+/**
+ * Opens a shortcut once, as soon as its own source has it, then closes Keyhop.
+ * Returns the failure if it cannot.
+ */
+export function useShortcutLaunch(id: string): LaunchFailure | undefined {
+  const dispatch = useAppDispatch();
+  const { host } = useServices();
+  const source = SOURCE_IDS.find(sourceId =>
+    id.startsWith(createShortcutId(sourceId, '')),
+  );
+  const shortcut = useShortcut(id, source);
+  const lookupFailure = useLookupFailure(source);
+  const [launchFailure, setLaunchFailure] = useState<LaunchFailure>();
+  const hasLaunched = useRef(false);
+
+  useEffect(() => {
+    if (!shortcut || hasLaunched.current) {
+      return;
+    }
+    hasLaunched.current = true;
+    const { target, title } = shortcut;
+    dispatch(launch({ target, choice: { id, query: '' } })).then(
+      () => host.close(),
+      error =>
+        setLaunchFailure({
+          title: t('sources.launch.failedTitle', { title }),
+          message: describeLaunchFailure(error),
+        }),
+    );
+  }, [dispatch, host, id, shortcut]);
+
+  return shortcut ? launchFailure : lookupFailure;
+}

@@ -1,0 +1,54 @@
+import Lock from 'lucide-react-native/icons/lock';
+import React from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { SearchIllustration } from '../../../components/SearchIllustration';
+import { t } from '../../../i18n';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { createExample } from '../examples';
+import type { IllustratedStepName, StepName } from '../steps';
+
+interface StepHeadingProps {
+  step: StepName;
+}
+
+export function StepHeading({ step }: StepHeadingProps): React.JSX.Element {
+  return (
+    <View className="gap-2 px-3 py-2">
+      <AppText role="heading" variant="display" className="text-center">
+        {t(`onboarding.${step}.title`)}
+      </AppText>
+      <AppText color="muted" className="text-center">
+        {t(`onboarding.${step}.message`)}
+      </AppText>
+    </View>
+  );
+}
+
+interface StepIntroductionProps {
+  step: IllustratedStepName;
+}
+
+/** A step's picture, explanation and privacy note. */
+export function StepIntroduction({
+  step,
+}: StepIntroductionProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const example = createExample(step);
+  const label = t('onboarding.illustration', {
+    query: example.query,
+    title: example.rows[0].shortcut.title,
+  });
+  return (
+    <>
+      <SearchIllustration label={label} {...example} />
+      <StepHeading step={step} />
+      <View className="flex-row items-center justify-center gap-1.5 px-3">
+        <Lock size={14} color={colors.muted} />
+        <AppText variant="caption" color="muted" className="shrink">
+          {t(`onboarding.${step}.note`)}
+        </AppText>
+      </View>
+    </>
+  );
+}
