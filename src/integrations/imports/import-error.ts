@@ -1,0 +1,20 @@
+export type ImportFailure =
+  | 'too_large'
+  | 'unreadable'
+  | 'empty'
+  | 'archive'
+  | 'encoding'
+  | 'damaged'
+  | 'not_places'
+  | 'no_places'
+  | 'not_forums'
+  | 'no_forums';
+
+export class ImportError extends Error {
+  constructor(
+    readonly failure: ImportFailure,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,113 @@
+import { FlashList } from '@shopify/flash-list';
+import Trash from 'lucide-react-native/icons/trash';
+import React, { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { ShortcutRow } from '../../../components/ShortcutRow';
+import { useToast } from '../../../components/ToastProvider';
+import { t } from '../../../i18n';
+import { createItemShortcutId } from '../../../integrations/item-shortcuts';
+import type { IntegrationItem } from '../../../model/integration';
+import type { Shortcut } from '../../../model/shortcut';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { removeAddedItem } from '../../../store/integrations/added-items';
+import { selectAddedItems } from '../../../store/integrations/integration-selectors';
+import { launch } from '../../../store/search/launch';
+import { ShortcutSheet } from '../../search/components/ShortcutSheet';
+import { useLaunch } from '../../search/hooks/useLaunch';
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 12, paddingBottom: 24 },
+});
+
+interface ItemListProps {
+  providerId: string;
+  shortcuts: readonly Shortcut[];
+  header: React.JSX.Element;
+}
+
+export function ItemList({
+  providerId,
+  shortcuts,
+  header,
+}: ItemListProps): React.JSX.Element {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const runLaunch = useLaunch();
+  const [sheetShortcut, setSheetShortcut] = useState<Shortcut | null>(null);
+  const addedItems = useAppSelector(state =>
+    selectAddedItems(state, providerId),
+  );
+  const addedItemsByShortcutId = useMemo(
+    () =>
+      new Map(
+        addedItems.map(item => [
+          createItemShortcutId(providerId, item.id),
+          item,
+        ]),
+      ),
+    [addedItems, providerId],
+  );
+
+  function handleRemove(item: IntegrationItem, title: string): void {
+    const undo = dispatch(removeAddedItem(providerId, item));
+    showToast({
+      message: t('integrations.items.removed', { title }),
+      action: { label: t('common.undo'), onPress: undo },
+    });
+  }
+
+  function renderRow(shortcut: Shortcut, index: number): React.JSX.Element {
+    const { id, title, target } = shortcut;
+    const addedItem = addedItemsByShortcutId.get(id);
+    return (
+      <CardSegment
+        isFirst={index === 0}
+        isLast={index === shortcuts.length - 1}
+      >
+        <View className="flex-row items-center">
+          <View className="flex-1">
+            <ShortcutRow
+              shortcut={shortcut}
+              onPress={() =>
+                runLaunch(launch({ target, choice: { id, query: '' } }))
+              }
+              onLongPress={() => setSheetShortcut(shortcut)}
+            />
+          </View>
+          {addedItem && (
+            <IconButton
+              icon={Trash}
+              variant="muted"
+              label={t('integrations.items.remove', { title })}
+              onPress={() => handleRemove(addedItem, title)}
+            />
+          )}
+        </View>
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={shortcuts}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {sheetShortcut && (
+        <ShortcutSheet
+          shortcut={sheetShortcut}
+          query=""
+          runLaunch={runLaunch}
+          onClose={() => setSheetShortcut(null)}
+        />
+      )}
+    </>
+  );
+}
