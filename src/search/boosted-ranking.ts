@@ -110,7 +110,7 @@ export function findBoostedCandidates<Item extends SearchItem>(
         const isAtStart = isMatchAtStart(entry, match, query.firstLetter);
         const score = applyTypoPenalty(
           kind,
-          calculateScore(boosted, MATCH_WEIGHTS[kind], isAtStart),
+          calculateScore(boosted, kind, isAtStart),
         );
         if (score >= minScore && !isExpired(entry.item, context.now)) {
           const tieRank = calculateTieRank(kind, source.rank, isAtStart);

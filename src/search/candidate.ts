@@ -9,12 +9,13 @@ const TYPO_PENALTY = 1000;
 /** Among equal scores in one source, the lower rank wins. */
 const KIND_RANKS: Record<MatchKind, number> = {
   exact: 0,
-  consecutiveInitials: 0,
-  skippingInitials: 1,
-  prefix: 1,
-  substring: 1,
-  phoneNumber: 2,
-  scatteredInitials: 3,
+  titlePrefix: 0,
+  consecutiveInitials: 1,
+  skippingInitials: 2,
+  prefix: 2,
+  substring: 2,
+  phoneNumber: 3,
+  scatteredInitials: 4,
   typo: 0,
 };
 

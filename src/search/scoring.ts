@@ -1,4 +1,5 @@
 import type { Launch, RankingMode, UsageRecord } from '../model/usage';
+import { MATCH_WEIGHTS, type MatchKind } from './matchers/matcher';
 import type { Query } from './query';
 import type { SystemUsage } from './types';
 
@@ -13,13 +14,21 @@ const FOREGROUND_MS_PER_SEEDED_LAUNCH = 30 * MINUTE_MS;
 const MAX_SEEDED_LAUNCH_COUNT = 3;
 
 /** A launch's activation is (age + offset) ^ -exponent. */
-const ACTIVATION_EXPONENT = 1.5;
+const ACTIVATION_EXPONENT = 2;
 const ACTIVATION_AGE_OFFSET_MS = 10 * MINUTE_MS;
 /** The age at which a launch has an activation of about 1. */
 const ACTIVATION_UNIT_AGE_MS = 365 * DAY_MS;
 /** The best match weight, so that a habit ranks the same however it matches. */
 const HABIT_WEIGHT = 3;
+/** Scales a habit for initials that were never typed for the item. */
+const UNTYPED_INITIALS_FACTOR = 0.1;
 const LAST_USE_HALF_LIFE_MS = 7 * DAY_MS;
+
+const INITIALS_KINDS: ReadonlySet<MatchKind> = new Set([
+  'consecutiveInitials',
+  'skippingInitials',
+  'scatteredInitials',
+]);
 
 /** What is known about an item besides its text. */
 export interface RankingSignals {
@@ -30,7 +39,7 @@ export interface RankingSignals {
 
 export type Scorer = (
   signals: RankingSignals,
-  matchWeight: number,
+  kind: MatchKind,
   isAtStart: boolean,
 ) => number;
 
@@ -86,11 +95,11 @@ export function calculateMaxUnrelatedBonus(signals: RankingSignals): number {
 }
 
 function createFrequencyScorer({ text }: Query, now: number): Scorer {
-  return (signals, matchWeight) => {
+  return (signals, kind) => {
     const { record, isPinned } = signals;
     const prefixCount = record ? countPrefixLaunches(record, text) : 0;
     return (
-      matchWeight * (1 + Math.log(1 + prefixCount)) +
+      MATCH_WEIGHTS[kind] * (1 + Math.log(1 + prefixCount)) +
       TOTAL_COUNT_FACTOR * Math.log(1 + countTotalLaunches(signals)) +
       (calculateLastUseAge(signals, now) < DAY_MS ? RECENT_USE_BONUS : 0) +
       (isPinned ? PIN_BONUS : 0)
@@ -112,24 +121,34 @@ export function calculateActivation(
 }
 
 function createRecencyScorer({ text }: Query, now: number): Scorer {
-  const isRelated = ({ query }: Launch): boolean =>
-    query !== '' && (query.startsWith(text) || text.startsWith(query));
+  const includesQuery = ({ query }: Launch): boolean => query.startsWith(text);
+  const isRelated = (launch: Launch): boolean =>
+    includesQuery(launch) ||
+    (launch.query !== '' && text.startsWith(launch.query));
   // While a title is typed from its start, the same launches count at every letter,
   // which keeps the top result on top.
   const isRelatedAtStart = ({ query }: Launch): boolean =>
     query === '' || query[0] === text[0];
-  return (signals, matchWeight, isAtStart) => {
+  return (signals, kind, isAtStart) => {
     const pinBonus = signals.isPinned ? PIN_BONUS : 0;
-    const relatedLaunches = signals.record?.recentLaunches.filter(
+    const launches = signals.record?.recentLaunches.filter(
       isAtStart ? isRelatedAtStart : isRelated,
     );
-    if (relatedLaunches?.length) {
-      const activation = calculateActivation(relatedLaunches, now);
-      return HABIT_WEIGHT + Math.log(1 + activation) + pinBonus;
+    if (launches === undefined || launches.length === 0) {
+      const halfLifeCount =
+        calculateLastUseAge(signals, now) / LAST_USE_HALF_LIFE_MS;
+      return (
+        MATCH_WEIGHTS[kind] + RECENT_USE_BONUS * 0.5 ** halfLifeCount + pinBonus
+      );
     }
-    const halfLifeCount =
-      calculateLastUseAge(signals, now) / LAST_USE_HALF_LIFE_MS;
-    return matchWeight + RECENT_USE_BONUS * 0.5 ** halfLifeCount + pinBonus;
+    const isUntypedInitials =
+      INITIALS_KINDS.has(kind) &&
+      text.length > 1 &&
+      !launches.some(includesQuery);
+    const activation =
+      calculateActivation(launches, now) *
+      (isUntypedInitials ? UNTYPED_INITIALS_FACTOR : 1);
+    return HABIT_WEIGHT + Math.log(1 + activation) + pinBonus;
   };
 }
 

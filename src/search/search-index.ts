@@ -120,7 +120,8 @@ export class SearchIndex<Item extends SearchItem> {
     }
     const parsedQuery = parseQuery(query);
     const matchers =
-      parsedQuery && createMatcherTiers(parsedQuery, LITERAL_MATCHING).flat();
+      parsedQuery &&
+      createMatcherTiers(parsedQuery, LITERAL_MATCHING, 'frequency').flat();
     return this.getSourceIndexes(sources).flatMap(sourceIndex => {
       const entries = [...sourceIndex.entriesById.values()];
       const matches = matchers && findAllMatches(sourceIndex, matchers);

@@ -31,7 +31,7 @@ export function createSearch<Item extends SearchItem>(
     scope,
     context,
     postingsByMatcher: scope.sources.map(() => new Map()),
-    tiers: createMatcherTiers(query, context.matching),
+    tiers: createMatcherTiers(query, context.matching, context.mode),
     characterMask: createCharacterMask(
       phoneNumber ? getRequiredDigits(phoneNumber) : compactText,
     ),

@@ -4,7 +4,7 @@ const MAX_RECORD_COUNT = 1000;
 const MAX_QUERY_ROW_COUNT = 16;
 const MAX_RECENT_LAUNCH_COUNT = 8;
 /** In UTF-16 code units of JSON, each of which takes at most three bytes of UTF-8. */
-export const MAX_USAGE_LENGTH = 250_000;
+const MAX_USAGE_LENGTH = 250_000;
 const USEFULNESS_HALF_LIFE_MS = 30 * 24 * 60 * 60_000;
 
 const recordLengths = new WeakMap<UsageRecord, number>();

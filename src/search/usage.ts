@@ -110,11 +110,9 @@ function mergeRecords(first: UsageRecord, second: UsageRecord): UsageRecord {
 function createUsageTable(records: readonly UsageRecord[]): UsageTable {
   const recordsById = new Map<string, UsageRecord>();
   for (const record of records) {
-    const existing = recordsById.get(record.id);
-    recordsById.set(
-      record.id,
-      existing ? mergeRecords(existing, record) : pruneRecord(record),
-    );
+    // Merging a lone record with itself sorts and prunes it like the others.
+    const existing = recordsById.get(record.id) ?? record;
+    recordsById.set(record.id, mergeRecords(existing, record));
   }
   return { records: pruneRecords([...recordsById.values()]) };
 }

@@ -1,3 +1,4 @@
+import type { RankingMode } from '../../model/usage';
 import type { Query } from '../query';
 import type { MatchingOptions } from '../types';
 import { createExactMatcher } from './exact-matcher';
@@ -10,6 +11,7 @@ import type { Matcher } from './matcher';
 import { createPhoneNumberMatcher } from './phone-number-matcher';
 import { createPrefixMatcher } from './prefix-matcher';
 import { createSubstringMatcher } from './substring-matcher';
+import { createTitlePrefixMatcher } from './title-prefix-matcher';
 import { allowsTypo, createTypoMatcher } from './typo-matcher';
 
 /**
@@ -19,12 +21,17 @@ import { allowsTypo, createTypoMatcher } from './typo-matcher';
 export function createMatcherTiers(
   query: Query,
   options: MatchingOptions,
+  mode: RankingMode,
 ): Matcher[][] {
   const mayBeInitials = options.initials && query.text === query.compactText;
   const maySkipWords = mayBeInitials && query.text.length > 1;
   const tiers = [
     [createExactMatcher(query)],
     [
+      // Keeps another title's initials from displacing a title while it is typed.
+      mode === 'recency' &&
+        query.compactText !== '' &&
+        createTitlePrefixMatcher(query),
       mayBeInitials && createConsecutiveInitialsMatcher(query),
       maySkipWords && createSkippingInitialsMatcher(query),
     ],

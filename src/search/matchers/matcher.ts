@@ -5,6 +5,7 @@ import type { TextRange } from '../types';
 
 export const MATCH_WEIGHTS = {
   exact: 3,
+  titlePrefix: 3,
   consecutiveInitials: 3,
   skippingInitials: 3,
   prefix: 2,

@@ -19,7 +19,7 @@ function expandOffset({ types }: Field, compactOffset: number): number {
   return offset;
 }
 
-function findSubstring(
+export function findSubstring(
   field: Field,
   { text, joinedText }: Query,
 ): TextRange[] | undefined {

@@ -1,0 +1,197 @@
+import fc from 'fast-check';
+
+import { searchLinearly } from '../../test/search/linear-search';
+import {
+  createContext,
+  createIndex,
+  createUsage,
+  DAY_MS,
+  NOW,
+  rankItems,
+} from '../../test/search/support';
+
+const RUN_OPTIONS = { seed: 20270115, numRuns: 100 };
+
+// A small alphabet makes accidental matches and ties common.
+const COMMON_UNITS = [...'aabbcdeABC  '];
+const RARE_UNITS = [...`012-'.+(öÖß🍕한가ㄱ地\u0308\u200d`, '\ud83c'];
+const unitArbitrary = fc.oneof(
+  { arbitrary: fc.constantFrom(...COMMON_UNITS), weight: 5 },
+  fc.constantFrom(...RARE_UNITS),
+);
+const textArbitrary = fc.string({
+  unit: unitArbitrary,
+  maxLength: 18,
+  size: 'max',
+});
+const phoneNumberArbitrary = fc.stringMatching(/^(\+1|\+12|00|0)?[012 ]{3,9}$/);
+
+const itemArbitrary = fc.record({
+  title: fc.oneof(
+    { arbitrary: textArbitrary, weight: 9 },
+    phoneNumberArbitrary,
+  ),
+  keywords: fc.array(textArbitrary, { maxLength: 1 }),
+  phoneNumbers: fc.array(phoneNumberArbitrary, { maxLength: 1 }),
+  expiresAt: fc.constantFrom(undefined, undefined, NOW + 1, NOW),
+});
+
+const MAX_ITEM_COUNT = 60;
+const idArbitrary = fc.nat(MAX_ITEM_COUNT).map(String);
+const idSetArbitrary = fc
+  .array(idArbitrary, { maxLength: 4 })
+  .map(ids => new Set(ids));
+const ageArbitrary = fc.integer({ min: -DAY_MS, max: 5 * DAY_MS });
+
+const launchArbitrary = fc.record({
+  id: idArbitrary,
+  query: fc.string({ unit: unitArbitrary, maxLength: 3 }),
+  count: fc.integer({ min: 1, max: 9 }),
+  ageMs: ageArbitrary,
+});
+const systemUsageArbitrary = fc.record({
+  foregroundMs: fc.nat(DAY_MS),
+  lastUsedAt: ageArbitrary.map(ageMs => NOW - ageMs),
+});
+const switchArbitrary = fc.constantFrom(true, true, true, false);
+
+const contextArbitrary = fc.record({
+  mode: fc.constantFrom('frequency', 'recency'),
+  usage: fc
+    .array(launchArbitrary, { maxLength: 25, size: 'max' })
+    .map(launches => createUsage(...launches)),
+  systemUsage: fc
+    .array(fc.tuple(idArbitrary, systemUsageArbitrary), { maxLength: 4 })
+    .map(entries => new Map(entries)),
+  pinnedIds: idSetArbitrary,
+  hiddenIds: idSetArbitrary,
+  sources: fc.shuffledSubarray(['contact', 'app'], { minLength: 1 }),
+  matching: fc.record({
+    initials: switchArbitrary,
+    substring: switchArbitrary,
+    typos: switchArbitrary,
+  }),
+  limit: fc.constantFrom(1, 2, 5, 12, 100),
+});
+
+/** A part of an item's text, with up to two code units replaced and its words reversed. */
+const excerptArbitrary = fc.record({
+  itemIndex: fc.nat(),
+  start: fc.nat(6),
+  length: fc.integer({ min: 1, max: 12 }),
+  editIndex: fc.nat(12),
+  deletedCount: fc.nat(1),
+  inserted: fc.string({ unit: unitArbitrary, maxLength: 1 }),
+  isReversed: fc.boolean(),
+});
+
+function createExcerpt(items, excerpt) {
+  const { title, keywords } = items[excerpt.itemIndex % items.length];
+  const units = [title, ...keywords]
+    .join(' ')
+    .split('')
+    .splice(excerpt.start, excerpt.length);
+  units.splice(excerpt.editIndex, excerpt.deletedCount, excerpt.inserted);
+  const words = units.join('').split(' ');
+  return (excerpt.isReversed ? words.reverse() : words).join(' ');
+}
+
+const scenarioArbitrary = fc
+  .record({
+    inputs: fc.array(itemArbitrary, {
+      minLength: 1,
+      maxLength: MAX_ITEM_COUNT,
+      size: 'max',
+    }),
+    randomQueries: fc.array(
+      fc.oneof(
+        fc.string({ unit: unitArbitrary, maxLength: 5 }),
+        phoneNumberArbitrary,
+      ),
+      { minLength: 8 },
+    ),
+    excerpts: fc.array(excerptArbitrary, { minLength: 8 }),
+  })
+  .map(({ inputs, randomQueries, excerpts }) => {
+    const items = inputs.map((input, index) => ({
+      ...input,
+      id: String(index),
+    }));
+    return {
+      itemsBySource: {
+        contact: items.filter((_, index) => index % 3 === 0),
+        app: items.filter((_, index) => index % 3 !== 0),
+      },
+      queries: [
+        ...randomQueries,
+        ...excerpts.map(excerpt => createExcerpt(items, excerpt)),
+      ],
+    };
+  });
+
+test('search equals the linear reference', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      scenarioArbitrary,
+      contextArbitrary,
+      async ({ itemsBySource, queries }, overrides) => {
+        const index = await createIndex(itemsBySource);
+        const context = createContext(overrides);
+        for (const query of queries) {
+          expect({ query, results: index.search(query, context) }).toEqual({
+            query,
+            results: searchLinearly(itemsBySource, query, context),
+          });
+        }
+      },
+    ),
+    RUN_OPTIONS,
+  );
+});
+
+test('one edit anywhere in a word still finds it', async () => {
+  const edits = [
+    (head, tail, letter) => head + letter + tail.slice(1),
+    (head, tail, letter) => head + letter + tail,
+    (head, tail) => head + tail.slice(1),
+    (head, tail) => head + tail.charAt(1) + tail[0] + tail.slice(2),
+  ];
+  await fc.assert(
+    fc.asyncProperty(
+      fc.stringMatching(/^[a-z]{5,10}$/),
+      fc.nat(),
+      fc.constantFrom(...edits),
+      fc.stringMatching(/^[a-z]$/),
+      async (word, position, applyEdit, letter) => {
+        const index = position % word.length;
+        const query = applyEdit(
+          word.slice(0, index),
+          word.slice(index),
+          letter,
+        );
+        expect(await rankItems([`1 ${word} 2`], query)).toHaveLength(1);
+      },
+    ),
+    RUN_OPTIONS,
+  );
+});
+
+test('any title is found at every prefix, with well-formed highlights', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme' }), async rest => {
+      const title = `x${rest}`;
+      const index = await createIndex({ app: [title] });
+      let query = '';
+      for (const character of title) {
+        query += character;
+        const [{ highlights }] = index.search(query, createContext());
+        const parts = highlights.map(({ start, end }) =>
+          title.slice(start, end),
+        );
+        expect(parts.length).toBeGreaterThan(0);
+        expect(parts.filter(part => !part || !part.isWellFormed())).toEqual([]);
+      }
+    }),
+    RUN_OPTIONS,
+  );
+});
