@@ -7,3 +7,15 @@ jest.mock(
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 30_000,
 });
+
+/** Warnings that libraries give about their own code. */
+const LIBRARY_WARNINGS = [
+  '[Reanimated] Dependencies should only be used on the web',
+  "Couldn't find the scrollable node handle id!",
+];
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNINGS.some(text => String(message).includes(text))) {
+    warn(message, ...details);
+  }
+};

@@ -3,6 +3,7 @@ import {
   fireEvent,
   render,
   screen,
+  userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
@@ -74,7 +75,7 @@ export async function pressEnter(text = getSearchField().props.value) {
 
 /** Presses the control with this accessible name, once it is there. */
 export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export async function longPressControl(name) {
@@ -84,7 +85,7 @@ export async function longPressControl(name) {
 /** Answers the open dialog. */
 export async function answerDialog(name) {
   const dialog = within(await screen.findByTestId('confirm-dialog'));
-  await fireEvent.press(dialog.getByRole('button', { name }));
+  await userEvent.press(dialog.getByRole('button', { name }));
 }
 
 export function openTab(name) {
