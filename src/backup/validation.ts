@@ -1,0 +1,118 @@
+import { isTargetSafe } from '../launch/target-safety';
+import type { RecentSearch } from '../model/recent-search';
+import type { CustomProvider } from '../model/search-provider';
+import {
+  createShortcutId,
+  type CustomShortcut,
+  customShortcutSchema,
+  type ShortcutOverride,
+} from '../model/shortcut';
+import { isTitleValid } from '../model/shortcut-title';
+import type { CustomTarget } from '../model/target';
+import type { Backup, Import } from './format';
+import type { Identity } from './identity';
+import { getOriginalId } from './references';
+
+/** The rules that other features own, and apply when the user enters these values. */
+export interface EntryRules {
+  isProviderValid(provider: CustomProvider): boolean;
+  isImportValid(entry: Import): boolean;
+}
+
+function hasPrefix(id: string, prefix: string): boolean {
+  return id.startsWith(prefix) && id.length > prefix.length;
+}
+
+/** Whether an app handles it is not checked: a new phone may get that app later. */
+function isTargetComplete(target: CustomTarget): boolean {
+  switch (target.type) {
+    case 'app':
+      return target.packageName !== '';
+    case 'deeplink':
+      return URL.canParse(target.url);
+    case 'url':
+      return /^https?:\/\//.test(target.url) && URL.canParse(target.url);
+    case 'intent': {
+      const { action, data, packageName } = target.intent;
+      return [action, data, packageName].some(Boolean);
+    }
+    case 'task':
+      return target.taskName !== '';
+  }
+}
+
+function isShortcutValid({
+  id,
+  source,
+  title,
+  target,
+}: CustomShortcut): boolean {
+  return (
+    hasPrefix(id, createShortcutId(source, '')) &&
+    isTitleValid(title) &&
+    isTargetSafe(target) &&
+    isTargetComplete(target)
+  );
+}
+
+/** The editor changes a stored shortcut itself, and could not remove its override. */
+function isOverrideValid({ id, title }: ShortcutOverride): boolean {
+  return (
+    (title === undefined || isTitleValid(title)) &&
+    !customShortcutSchema.shape.source.options.some(source =>
+      id.startsWith(createShortcutId(source, '')),
+    )
+  );
+}
+
+function isRecentSearchValid({ id, providerId, query }: RecentSearch): boolean {
+  return (
+    hasPrefix(id, createShortcutId('recent_search', `${providerId}:`)) &&
+    query.trim() !== ''
+  );
+}
+
+function isIdentityValid({ id, type }: Identity): boolean {
+  return hasPrefix(getOriginalId(id), createShortcutId(type, ''));
+}
+
+/** The path of the first entry that repeats an id or fails `isValid`. */
+function findInvalidEntry<Entry extends { id: string }>(
+  listPath: string,
+  entries: readonly Entry[],
+  isValid: (entry: Entry) => boolean = () => true,
+): string | undefined {
+  const seenIds = new Set<string>();
+  for (const [index, entry] of entries.entries()) {
+    if (seenIds.has(entry.id) || !isValid(entry)) {
+      return `${listPath}.${index}`;
+    }
+    seenIds.add(entry.id);
+  }
+  return undefined;
+}
+
+/** Checks what the schema cannot. Undefined when `backup` is valid. */
+export function findInvalidPath(
+  backup: Backup,
+  rules: EntryRules,
+): string | undefined {
+  const { providers } = backup;
+  return (
+    findInvalidEntry('shortcuts', backup.shortcuts, isShortcutValid) ??
+    findInvalidEntry(
+      'recentSearches',
+      backup.recentSearches,
+      isRecentSearchValid,
+    ) ??
+    findInvalidEntry('overrides', backup.overrides, isOverrideValid) ??
+    findInvalidEntry(
+      'providers.customProviders',
+      providers.customProviders,
+      rules.isProviderValid,
+    ) ??
+    findInvalidEntry('providers.overrides', providers.overrides) ??
+    findInvalidEntry('imports', backup.imports, rules.isImportValid) ??
+    findInvalidEntry('identities', backup.identities, isIdentityValid)
+  );
+}
