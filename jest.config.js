@@ -29,6 +29,8 @@ module.exports = {
   moduleNameMapper: {
     // The entry that Metro uses; the CommonJS build's worklets fail under Jest.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    // Its package exports have only the `import` condition, which Jest ignores.
+    '^convert$': '<rootDir>/node_modules/convert/dist/index.js',
     '\\.css$': '<rootDir>/test/empty-module.js',
   },
   transform: { '^.+\\.mjs$': 'babel-jest' },

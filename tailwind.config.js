@@ -28,7 +28,12 @@ module.exports = {
         'danger',
         'danger-soft',
       ]),
-      borderRadius: mapToVariables('radius', ['card', 'control', 'pill']),
+      borderRadius: mapToVariables('radius', [
+        'card',
+        'control',
+        'pill',
+        'tag',
+      ]),
       minHeight: mapToVariables('height', ['row']),
       fontSize: Object.fromEntries(
         TEXT_SIZES.map(name => [

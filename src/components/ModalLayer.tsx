@@ -1,5 +1,5 @@
-import React from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import React, { useEffect } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { t } from '../i18n';
@@ -18,6 +18,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): React.JSX.Element {
   const isMotionReduced = useReducedMotion();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

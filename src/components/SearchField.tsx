@@ -6,6 +6,7 @@ import { t } from '../i18n';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { ThemedInput, type ThemedInputProps } from './TextField';
+import { useIsNarrow } from './useIsNarrow';
 
 interface SearchFieldProps extends ThemedInputProps {
   /** `search` is the main pill; `filter` narrows a list on another screen. */
@@ -21,6 +22,7 @@ export function SearchField({
 }: SearchFieldProps): React.JSX.Element {
   const { colors } = useTheme();
   const isSearch = variant === 'search';
+  const isPlaceholderShort = useIsNarrow() && isSearch;
   return (
     <View
       className={`flex-row items-center gap-3 bg-card pl-4 pr-1 ${isSearch ? 'min-h-14 rounded-pill' : 'rounded-card'}`}
@@ -37,6 +39,9 @@ export function SearchField({
         disableFullscreenUI
         className="min-w-0 flex-1 p-0"
         {...inputProps}
+        placeholder={
+          isPlaceholderShort ? t('common.tabs.Search') : inputProps.placeholder
+        }
       />
       {inputProps.value !== '' && (
         <IconButton

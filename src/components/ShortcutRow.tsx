@@ -1,6 +1,6 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import React from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { GlyphName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
 import { GLYPHS } from './glyphs';
@@ -11,9 +11,7 @@ import {
   ShortcutSummary,
 } from './ShortcutSummary';
 import { Touchable } from './Touchable';
-
-/** Below this width, in dp at font scale 1, a third button would hide the name. */
-const THREE_BUTTON_MIN_WIDTH = 340;
+import { useIsNarrow } from './useIsNarrow';
 
 export interface RowButton {
   label: string;
@@ -42,10 +40,8 @@ export function ShortcutRow({
   onPress,
   onLongPress,
 }: ShortcutRowProps): React.JSX.Element {
-  const { colors, fontScale, showActionButtons } = useTheme();
-  const window = useWindowDimensions();
-  const scaledWidth = window.width / (fontScale * window.fontScale);
-  const maxButtonCount = scaledWidth < THREE_BUTTON_MIN_WIDTH ? 2 : 3;
+  const { colors, showActionButtons } = useTheme();
+  const maxButtonCount = useIsNarrow() ? 2 : 3;
   const shownButtons = showActionButtons
     ? buttons.slice(0, maxButtonCount)
     : [];

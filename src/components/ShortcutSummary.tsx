@@ -50,7 +50,7 @@ export function ShortcutSummary({
         </AppText>
         <View className="flex-row items-center gap-1.5 overflow-hidden">
           {showSourceTags && (
-            <View className="max-w-full rounded-md bg-control px-1.5">
+            <View className="max-w-full rounded-tag bg-control px-1.5">
               <AppText variant="tag" color="muted" numberOfLines={1}>
                 {shortcut.tag ?? t(`common.sourceTags.${shortcut.source}`)}
               </AppText>

@@ -23,6 +23,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Code from 'lucide-react-native/icons/code';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Dices from 'lucide-react-native/icons/dices';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -130,6 +131,7 @@ export const GLYPHS: Record<GlyphName, LucideIcon> = {
   'cloud-sun': CloudSun,
   code: Code,
   coffee: Coffee,
+  copy: Copy,
   'credit-card': CreditCard,
   dices: Dices,
   dumbbell: Dumbbell,

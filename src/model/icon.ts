@@ -18,7 +18,7 @@ export const GLYPH_NAMES = [
   'list-checks', 'pencil', 'dices', 'sparkles', 'settings', 'wifi', 'bluetooth',
   'signal', 'nfc', 'cast', 'volume-2', 'battery-charging', 'hard-drive',
   'keyboard', 'accessibility', 'shield', 'lock', 'info', 'smartphone', 'code',
-  'layout-grid', 'app-window', 'plug', 'workflow',
+  'layout-grid', 'app-window', 'plug', 'workflow', 'copy',
 ] as const;
 export type GlyphName = (typeof GLYPH_NAMES)[number];
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, type Settings } from '../model/settings';
+import type { SourceId } from '../model/source';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -8,7 +9,16 @@ export const settingsSlice = createSlice({
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state, payload);
     },
+    sourceSwitched(
+      state,
+      { payload }: PayloadAction<{ source: SourceId; isOn: boolean }>,
+    ) {
+      const others = state.disabledSources.filter(id => id !== payload.source);
+      state.disabledSources = payload.isOn
+        ? others
+        : [...others, payload.source];
+    },
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, sourceSwitched } = settingsSlice.actions;

@@ -21,6 +21,7 @@ export const removalUndone = createAction<RemovalSnapshot>(
 );
 
 /** Another app opened, from a shortcut, a search in an app or an answer. */
-export const launchSucceeded = createAction<{ launchedAt: number }>(
-  'shortcuts/launchSucceeded',
-);
+export const launchSucceeded = createAction<{
+  launchedAt: number;
+  shortcutId?: string;
+}>('shortcuts/launchSucceeded');

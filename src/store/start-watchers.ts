@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '../services/subscription';
 import { watchAppSearch } from './app-search/watch-app-search';
 import { watchWallpaper } from './appearance/watch-wallpaper';
+import { watchUnmatchedItems } from './backup/watch-unmatched-items';
 import { watchCatalog } from './catalog/watch-catalog';
 import { watchCrashes } from './crash/watch-crashes';
 import { watchIntegrations } from './integrations/watch-integrations';
@@ -18,6 +19,7 @@ export function startWatchers({ store, environment }: Runtime): Unsubscribe {
     watchSources(store, environment.searchIndex),
     store.dispatch(watchIntegrations()),
     store.dispatch(watchLicense()),
+    watchUnmatchedItems(store),
   ];
   return () => stopFunctions.forEach(stop => stop());
 }

@@ -4,6 +4,7 @@ import {
   hexFromArgb,
 } from '@material/material-color-utilities';
 import type { TintName } from '../model/icon';
+import { DEFAULT_THEME } from '../model/theme';
 
 /** A colour for text or icons, and a background on which it is legible. */
 export interface ColorPair {
@@ -50,6 +51,7 @@ const LIGHT_SCHEME = {
   outline: '#C7C7CE',
   foreground: '#111114',
   muted: '#66666B',
+  defaultAccent: DEFAULT_THEME.accent,
   success: '#1B7A3D',
   warning: '#A85A00',
   danger: '#C9281E',
@@ -66,6 +68,8 @@ const DARK_SCHEME: typeof LIGHT_SCHEME = {
   outline: '#58585D',
   foreground: '#FFFFFF',
   muted: '#A5A5AB',
+  // Lightening the default blue at its own hue would turn it violet.
+  defaultAccent: '#5AABFF',
   success: '#4CD974',
   warning: '#FFB340',
   danger: '#FF8078',
@@ -104,7 +108,11 @@ function createShade(color: Hct, tone: number, maxChroma = Infinity): string {
 
 export function createPalette(options: PaletteOptions): Palette {
   const scheme = options.isDark ? DARK_SCHEME : LIGHT_SCHEME;
-  const accent = toHct(options.accent);
+  const accentColor =
+    options.accent === DEFAULT_THEME.accent
+      ? scheme.defaultAccent
+      : options.accent;
+  const accent = toHct(accentColor);
 
   function createPair(color: string): ColorPair {
     const hct = toHct(color);
@@ -121,7 +129,7 @@ export function createPalette(options: PaletteOptions): Palette {
       : color;
   }
 
-  const primary = createPair(options.accent);
+  const primary = createPair(accentColor);
   const success = createPair(scheme.success);
   const warning = createPair(scheme.warning);
   const danger = createPair(scheme.danger);

@@ -26,6 +26,7 @@ export function createVariables(
   const variables: Record<string, string> = {
     '--radius-card': toPixels(theme.radius),
     '--radius-control': toPixels(theme.radius * 0.75),
+    '--radius-tag': toPixels(theme.radius * 0.375),
     // Fully round from the default radius of 16 upwards.
     '--radius-pill': toPixels(theme.radius * 2),
     '--height-row': toPixels(ROW_HEIGHTS[theme.density]),

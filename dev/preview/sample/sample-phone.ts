@@ -57,7 +57,7 @@ export function createSamplePhone(now: number): FakePhoneChanges {
     conversations,
     liveConversationKeys: conversations.map(({ key }) => key),
     permissions: { ...createPermissions('denied'), contacts: 'granted' },
-    wallpaperColor: '#2F6BD8',
+    wallpaperColor: '#0066D6',
     homePackageName: 'com.google.android.apps.nexuslauncher',
     urlSchemes: [...createEmptyState().urlSchemes, 'slack', 'spotify', 'tg'],
     appUsage: MOST_USED_APPS.map((label, index) => ({

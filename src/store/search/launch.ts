@@ -32,6 +32,6 @@ export function launch({
       }
       throw error;
     }
-    dispatch(launchSucceeded({ launchedAt: now }));
+    dispatch(launchSucceeded({ launchedAt: now, shortcutId: choice?.id }));
   };
 }

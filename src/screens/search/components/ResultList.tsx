@@ -26,7 +26,7 @@ export function ResultList({
     : [0, rows.length - 1];
 
   return (
-    <View className="flex-1 px-3">
+    <View className="mx-3 flex-1 overflow-hidden rounded-card">
       <FlashList
         ref={listRef}
         data={rows}

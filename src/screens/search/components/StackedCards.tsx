@@ -1,5 +1,5 @@
-import React from 'react';
-import { ScrollView } from 'react-native';
+import React, { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 
 interface StackedCardsProps {
   /** Stacks the cards upwards from an input at the bottom. */
@@ -11,7 +11,7 @@ export function StackedCards({
   isReversed,
   children,
 }: StackedCardsProps): React.JSX.Element {
-  const scrollRef = React.useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
 
   function handleResize(): void {
     if (isReversed) {
@@ -20,15 +20,17 @@ export function StackedCards({
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="always"
-      showsVerticalScrollIndicator={false}
-      onLayout={handleResize}
-      onContentSizeChange={handleResize}
-      contentContainerClassName={`grow gap-3 px-3 ${isReversed ? 'flex-col-reverse' : 'flex-col'}`}
-    >
-      {children}
-    </ScrollView>
+    <View className="mx-3 flex-1 overflow-hidden rounded-control">
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="always"
+        showsVerticalScrollIndicator={false}
+        onLayout={handleResize}
+        onContentSizeChange={handleResize}
+        contentContainerClassName={`grow gap-3 ${isReversed ? 'flex-col-reverse' : 'flex-col'}`}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
