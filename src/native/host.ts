@@ -19,8 +19,9 @@ export const host: Host = {
     AppState.addEventListener('change', state => listener(state === 'active')),
   ),
   subscribeToKeyboardHeight(listener) {
-    // A subscriber can mount while the keyboard is already up.
-    listener(Keyboard.metrics()?.height ?? 0);
+    // Keyboard.metrics() misses a keyboard that the previous app left up, and
+    // outlives the activity that it measured.
+    void NativeHost.getKeyboardHeight().then(listener);
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', event =>
         listener(event.endCoordinates.height),

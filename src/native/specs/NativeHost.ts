@@ -13,6 +13,7 @@ export interface Spec extends TurboModule {
   };
   takeEntryRequest(): Promise<EntryRequest | null>;
   showKeyboard(): void;
+  getKeyboardHeight(): Promise<number>;
   close(): void;
   setDarkSystemBars(isDark: boolean): void;
   getWallpaperColor(): Promise<string | null>;
