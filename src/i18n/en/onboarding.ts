@@ -4,9 +4,9 @@ export const onboarding = {
   continue: 'Continue',
   illustration: 'Example: typing “{{query}}” finds {{title}}',
   welcome: {
-    title: 'Anything on your phone, in a letter or two',
+    title: 'Welcome to Keyhop',
     message:
-      'Keyhop finds apps, people, files and settings, and learns what you mean.',
+      'Open any app, person, file or setting in a letter or two. Keyhop learns what you mean.',
     note: 'No account, no ads, no tracking',
     action: 'Get started',
   },
@@ -68,7 +68,8 @@ export const onboarding = {
   launcher: {
     title: 'Open from anywhere',
     summary: 'Gesture, widget, tile or assistant',
-    message: 'Keyhop works beside your launcher. Put it one move away.',
+    message:
+      'Keyhop works beside your launcher. Keep it one swipe or tap away.',
     finish: 'Start searching',
     choice: 'Your launcher',
     stepsTitle: 'Set up {{name}}',

@@ -61,7 +61,7 @@ export function createExample(step: IllustratedStepName): Example {
       return {
         query: 'wf',
         rows: [
-          createTile('setting', 'wifi', ['wifi', 'blue']),
+          createTile('setting', 'wifi', ['wifi', 'teal']),
           createTile('assistant', 'weather', ['cloud-sun', 'amber']),
         ].map(matchInitials),
         gradient: ['#0066D6', '#2BB8C9'],

@@ -1,12 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import React from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SearchIllustration } from '../../../components/SearchIllustration';
 import { t } from '../../../i18n';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { createExample } from '../examples';
 import type { IllustratedStepName, StepName } from '../steps';
+
+/** Below this height, in dp at font scale 1, the picture would push the explanation off screen. */
+const ILLUSTRATION_MIN_HEIGHT = 620;
 
 interface StepHeadingProps {
   step: StepName;
@@ -33,7 +36,9 @@ interface StepIntroductionProps {
 export function StepIntroduction({
   step,
 }: StepIntroductionProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
+  const window = useWindowDimensions();
+  const scaledHeight = window.height / (fontScale * window.fontScale);
   const example = createExample(step);
   const label = t('onboarding.illustration', {
     query: example.query,
@@ -41,7 +46,9 @@ export function StepIntroduction({
   });
   return (
     <>
-      <SearchIllustration label={label} {...example} />
+      {scaledHeight >= ILLUSTRATION_MIN_HEIGHT && (
+        <SearchIllustration label={label} {...example} />
+      )}
       <StepHeading step={step} />
       <View className="flex-row items-center justify-center gap-1.5 px-3">
         <Lock size={14} color={colors.muted} />
