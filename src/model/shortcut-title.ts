@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 
 /** In graphemes, the characters that a person counts. */
 export const MAX_TITLE_LENGTH = 60;
@@ -14,4 +14,10 @@ export function isTitleValid(title: string): boolean {
     trimmedTitle.length <= MAX_CODE_UNIT_COUNT &&
     countGraphemes(trimmedTitle) <= MAX_TITLE_LENGTH
   );
+}
+
+/** Makes a title of text from elsewhere: one line, cut between graphemes. */
+export function truncateTitle(text: string): string {
+  const line = text.trim().slice(0, MAX_CODE_UNIT_COUNT).replace(/\s+/g, ' ');
+  return collectGraphemes(line).slice(0, MAX_TITLE_LENGTH).join('').trim();
 }

@@ -1,0 +1,69 @@
+import { truncateTitle } from '../model/shortcut-title';
+import { getSiteName, MAX_URL_LENGTH, parseLink } from './url-parsing';
+
+export interface SharedText {
+  text: string;
+  subject?: string;
+}
+
+interface SharedLink {
+  title: string;
+  /** Empty when the text holds no link. */
+  url: string;
+}
+
+const MAX_SCANNED_LENGTH = 2 * MAX_URL_LENGTH;
+const EMBEDDED_LINK_PATTERNS = [
+  /https?:\/\/[^\s<>"“”。，]+/i,
+  /\b[a-z][a-z\d+.-]{0,63}:\/\/[^\s<>"“”。，]+/i,
+  /\bwww\.[^\s<>"“”。，]+/i,
+];
+const SENTENCE_PUNCTUATION = ".,;:!?'’";
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
+
+/** Drops the sentence's punctuation, and keeps a bracket that the link opened. */
+function trimLinkEnd(link: string): string {
+  let end = link.length;
+  while (end > 0) {
+    const character = link[end - 1];
+    const openingBracket = OPENING_BRACKETS[character];
+    const isOutsideLink = openingBracket
+      ? link.lastIndexOf(openingBracket, end - 2) <=
+        link.lastIndexOf(character, end - 2)
+      : SENTENCE_PUNCTUATION.includes(character);
+    if (!isOutsideLink) {
+      break;
+    }
+    end--;
+  }
+  return link.slice(0, end);
+}
+
+/** The link's text as it stands in `text`. A link on its own is taken whole. */
+function findLink(text: string): string | undefined {
+  if (!/\s/.test(text) && parseLink(text) !== null) {
+    return text;
+  }
+  return EMBEDDED_LINK_PATTERNS.flatMap(pattern => pattern.exec(text) ?? [])
+    .map(trimLinkEnd)
+    .find(link => parseLink(link) !== null);
+}
+
+/** Splits what another app shared into a name and its first link. */
+export function parseSharedText({
+  text,
+  subject = '',
+}: SharedText): SharedLink {
+  const scannedText = text.slice(0, MAX_SCANNED_LENGTH).trim();
+  const link = findLink(scannedText);
+  if (link === undefined) {
+    return { title: truncateTitle(subject) || truncateTitle(text), url: '' };
+  }
+  const url = parseLink(link) ?? '';
+  const [textBefore, textAfter] = scannedText.split(link);
+  const titles = [subject.replace(link, ''), textBefore, textAfter]
+    .map(truncateTitle)
+    .map(title => title.replace(/^[\s.,:;!?)\]>|–—-]+|[\s,:;([<|–—-]+$/g, ''));
+  const title = titles.find(candidate => /[^\s"“”'’]/.test(candidate));
+  return { title: title ?? truncateTitle(getSiteName(url) ?? ''), url };
+}

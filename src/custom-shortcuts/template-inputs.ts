@@ -1,0 +1,83 @@
+import * as z from 'zod';
+
+const MAX_INPUT_LENGTH = 500;
+const MAX_TIMER_MINUTES = 24 * 60;
+/** `encodeURIComponent` throws on these. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+/** Includes the direction marks around a number copied from Contacts. */
+const PHONE_SEPARATOR_PATTERN = /[\s().\u2010-\u2015\u202a-\u202e-]/g;
+
+function findMatch(pattern: RegExp, text: string): string | null {
+  return pattern.exec(text)?.[1] ?? null;
+}
+
+/** The text itself, or the first path segment of a pasted link, decoded. */
+function parseUsername(text: string): string | null {
+  const segment = findMatch(
+    /^[^\s/]*(?:\/\/)?[^\s/]+\/([^\s/?#]+)\/?(?:\?|$)/,
+    text,
+  );
+  try {
+    const name = segment === null ? text : decodeURIComponent(segment);
+    return findMatch(/^@?([^\s/@:]+)$/, name);
+  } catch {
+    return null;
+  }
+}
+
+/** Gives 24-hour `H:MM`. */
+function parseTime(text: string): string | null {
+  const match = /^(\d{1,2})(?:[:.]([0-5]\d))?\s*(?:([ap])m)?$/i.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [, hourText, minuteText = '00', period] = match;
+  const hour = Number(hourText);
+  if (period === undefined) {
+    return hour < 24 ? `${hour}:${minuteText}` : null;
+  }
+  const hourOffset = period.toLowerCase() === 'p' ? 12 : 0;
+  return hour >= 1 && hour <= 12
+    ? `${(hour % 12) + hourOffset}:${minuteText}`
+    : null;
+}
+
+const INPUT_PARSERS = {
+  address: text => text.replace(/\s+/g, ' '),
+  phone: text =>
+    findMatch(/^(\+?[\d*#]{2,20})$/, text.replace(PHONE_SEPARATOR_PATTERN, '')),
+  internationalPhone: text =>
+    findMatch(
+      /^(\+[1-9]\d{6,14})$/,
+      text
+        .replace('(0)', '')
+        .replace(PHONE_SEPARATOR_PATTERN, '')
+        .replace(/^00/, '+'),
+    ),
+  email: text =>
+    z.email({ pattern: z.regexes.unicodeEmail }).safeParse(text).data ?? null,
+  username: parseUsername,
+  forum: text =>
+    findMatch(/(?:^|\/)r\/(\w+)(?:[/?#]|$)/i, text) ??
+    findMatch(/^(\w+)$/, text),
+  spotifyPlaylist: text => findMatch(/playlist[/:]([a-z\d]{22})\b/i, text),
+  youtubePlaylist: text => findMatch(/[?&]list=([\w-]+)/, text),
+  minutes: text =>
+    /^[1-9]\d*$/.test(text) && Number(text) <= MAX_TIMER_MINUTES ? text : null,
+  time: parseTime,
+} satisfies Record<string, (text: string) => string | null>;
+
+export type TemplateInputType = keyof typeof INPUT_PARSERS;
+
+/** The plain, unencoded value in what the user typed or pasted, or null. */
+export function parseTemplateInput(
+  inputType: TemplateInputType,
+  input: string,
+): string | null {
+  const text = input.trim();
+  const isReadable =
+    text !== '' &&
+    text.length <= MAX_INPUT_LENGTH &&
+    !LONE_SURROGATE_PATTERN.test(text);
+  return isReadable ? INPUT_PARSERS[inputType](text) : null;
+}

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import React from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { formatKeywords, parseKeywords } from '../../components/KeywordField';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastProvider';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { createDetailsSchema } from '../../custom-shortcuts/details-schema';
+import type { DetailValues } from '../../custom-shortcuts/form-values';
+import { t } from '../../i18n';
+import type { Shortcut, ShortcutOverride } from '../../model/shortcut';
+import { selectOverride } from '../../store/custom-shortcuts/custom-shortcut-selectors';
+import { saveOverride } from '../../store/custom-shortcuts/save-shortcut';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { DetailsSection } from './sections/DetailsSection';
+import { PreviewSection } from './sections/PreviewSection';
+import { VisibilitySection } from './sections/VisibilitySection';
+
+function toValues(
+  original: Shortcut,
+  override?: ShortcutOverride,
+): DetailValues {
+  return {
+    title: override?.title ?? original.title,
+    keywords: formatKeywords(override?.keywords ?? original.keywords),
+    icon: override?.icon ?? null,
+  };
+}
+
+/** Holds only the changed fields, so that the others keep following the source. */
+function toOverride(
+  original: Shortcut,
+  values: DetailValues,
+): ShortcutOverride {
+  const title = values.title.trim();
+  const keywords = parseKeywords(values.keywords);
+  const originalKeywords = parseKeywords(formatKeywords(original.keywords));
+  return {
+    id: original.id,
+    title: title === original.title.trim() ? undefined : title,
+    keywords: isEqual(keywords, originalKeywords) ? undefined : keywords,
+    icon: values.icon ?? undefined,
+  };
+}
+
+interface OverrideEditorProps {
+  original: Shortcut;
+}
+
+/** Changes the name, icon and keywords of a shortcut that another source owns. */
+export function OverrideEditor({
+  original,
+}: OverrideEditorProps): React.JSX.Element {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const override = useAppSelector(state => selectOverride(state, original.id));
+  const form = useForm({
+    defaultValues: toValues(original, override),
+    resolver: zodResolver(createDetailsSchema(original.title)),
+  });
+  const closeEditor = useDiscardGuard(form.formState.isDirty);
+  const changes = useWatch({
+    control: form.control,
+    compute: (values: DetailValues) => toOverride(original, values),
+  });
+  const isRenamed = changes.title !== undefined;
+  const canReset = isRenamed || Boolean(changes.keywords ?? changes.icon);
+
+  const handleSave = form.handleSubmit(async values => {
+    if (await dispatch(saveOverride(toOverride(original, values)))) {
+      closeEditor();
+    } else {
+      showToast({ message: t('shortcuts.editor.saveFailed') });
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={t('shortcuts.editor.editTitle')}
+        footer={
+          <Button
+            label={t('common.save')}
+            isBusy={form.formState.isSubmitting}
+            onPress={handleSave}
+          />
+        }
+      >
+        <PreviewSection
+          shortcut={original}
+          defaultIconLabel={t('shortcuts.icon.original')}
+        />
+        <DetailsSection
+          nameHint={
+            isRenamed
+              ? t('shortcuts.editor.originalName', { title: original.title })
+              : undefined
+          }
+        />
+        {canReset && (
+          <Button
+            variant="text"
+            size="small"
+            icon={RotateCcw}
+            label={t('shortcuts.editor.reset')}
+            onPress={() =>
+              form.reset(toValues(original), { keepDefaultValues: true })
+            }
+          />
+        )}
+        <VisibilitySection id={original.id} />
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,106 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { parseKeywords } from '../../../components/KeywordField';
+import { useToast } from '../../../components/ToastProvider';
+import { parseTarget } from '../../../custom-shortcuts/form-schema';
+import { findTargetError } from '../../../custom-shortcuts/target-check';
+import { t } from '../../../i18n';
+import { launchTarget } from '../../../launch/launch-target';
+import type { CustomIcon } from '../../../model/icon';
+import type { CustomShortcut } from '../../../model/shortcut';
+import type { CustomTarget } from '../../../model/target';
+import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
+import { saveCustomShortcut } from '../../../store/custom-shortcuts/save-shortcut';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServices,
+} from '../../../store/hooks';
+import { useLaunch } from '../../search/hooks/useLaunch';
+import { TARGET_FIELDS, useShortcutForm } from './useShortcutForm';
+
+interface EditorActionOptions {
+  stored: CustomShortcut | undefined;
+  source: CustomShortcut['source'];
+  /** Undefined while the target's fields are incomplete. */
+  target: CustomTarget | undefined;
+  defaultIcon: CustomIcon;
+  onTargetError: () => void;
+  onSaved: () => void;
+}
+
+interface EditorActions {
+  /** Why the phone cannot open the target. It goes when the target changes. */
+  targetError: string | undefined;
+  testShortcut: () => Promise<void>;
+  saveShortcut: () => Promise<void>;
+}
+
+export function useEditorActions({
+  stored,
+  source,
+  target: currentTarget,
+  defaultIcon,
+  onTargetError,
+  onSaved,
+}: EditorActionOptions): EditorActions {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const showToast = useToast();
+  const runLaunch = useLaunch();
+  const form = useShortcutForm();
+  const apps = useAppSelector(selectInstalledApps);
+  const [lastCheck, setLastCheck] = useState<{
+    target: CustomTarget;
+    error?: string;
+  }>();
+
+  async function checkTarget(target: CustomTarget): Promise<boolean> {
+    const error = await findTargetError(services, apps, target);
+    setLastCheck({ target, error });
+    if (error) {
+      onTargetError();
+    }
+    return !error;
+  }
+
+  async function testShortcut(): Promise<void> {
+    await form.trigger(TARGET_FIELDS, { shouldFocus: true });
+    const target = parseTarget(form.getValues());
+    if (!target) {
+      onTargetError();
+    } else if (await checkTarget(target)) {
+      runLaunch(() => launchTarget(services, target));
+    }
+  }
+
+  const saveShortcut = form.handleSubmit(
+    async ({ title, keywords, icon, target }) => {
+      if (!(await checkTarget(target))) {
+        return;
+      }
+      const draft = {
+        source,
+        title,
+        keywords: parseKeywords(keywords),
+        icon: icon ?? defaultIcon,
+        target,
+      };
+      if (await dispatch(saveCustomShortcut(draft, stored))) {
+        onSaved();
+        showToast({ message: t('shortcuts.editor.saved', { title }) });
+      } else {
+        showToast({ message: t('shortcuts.editor.saveFailed') });
+      }
+    },
+    errors => {
+      if (!errors.title && !errors.keywords) {
+        onTargetError();
+      }
+    },
+  );
+
+  const isCheckCurrent = isEqual(lastCheck?.target, currentTarget);
+  const targetError = isCheckCurrent ? lastCheck?.error : undefined;
+  return { targetError, testShortcut, saveShortcut };
+}
