@@ -15,6 +15,7 @@ import { getOriginalId } from './references';
 
 /** The rules that other features own, and apply when the user enters these values. */
 export interface EntryRules {
+  isTargetValid(target: CustomTarget): boolean;
   isProviderValid(provider: CustomProvider): boolean;
   isImportValid(entry: Import): boolean;
 }
@@ -23,35 +24,15 @@ function hasPrefix(id: string, prefix: string): boolean {
   return id.startsWith(prefix) && id.length > prefix.length;
 }
 
-/** Whether an app handles it is not checked: a new phone may get that app later. */
-function isTargetComplete(target: CustomTarget): boolean {
-  switch (target.type) {
-    case 'app':
-      return target.packageName !== '';
-    case 'deeplink':
-      return URL.canParse(target.url);
-    case 'url':
-      return /^https?:\/\//.test(target.url) && URL.canParse(target.url);
-    case 'intent': {
-      const { action, data, packageName } = target.intent;
-      return [action, data, packageName].some(Boolean);
-    }
-    case 'task':
-      return target.taskName !== '';
-  }
-}
-
-function isShortcutValid({
-  id,
-  source,
-  title,
-  target,
-}: CustomShortcut): boolean {
+function isShortcutValid(
+  { id, source, title, target }: CustomShortcut,
+  rules: EntryRules,
+): boolean {
   return (
     hasPrefix(id, createShortcutId(source, '')) &&
     isTitleValid(title) &&
     isTargetSafe(target) &&
-    isTargetComplete(target)
+    rules.isTargetValid(target)
   );
 }
 
@@ -99,7 +80,9 @@ export function findInvalidPath(
 ): string | undefined {
   const { providers } = backup;
   return (
-    findInvalidEntry('shortcuts', backup.shortcuts, isShortcutValid) ??
+    findInvalidEntry('shortcuts', backup.shortcuts, shortcut =>
+      isShortcutValid(shortcut, rules),
+    ) ??
     findInvalidEntry(
       'recentSearches',
       backup.recentSearches,

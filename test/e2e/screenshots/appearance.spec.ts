@@ -45,8 +45,8 @@ for (const [name, theme] of Object.entries(EXTREME_THEMES)) {
   captureScreen(
     `theme-${name}-sheet`,
     async page => {
-      await getSearchField(page).fill('s');
-      await longPressButton(page, /Settings/);
+      await getSearchField(page).fill('bo');
+      await longPressButton(page, /Bella Ortiz/);
       await expect(page.getByRole('dialog')).toBeVisible();
     },
     { slices: { theme } },
