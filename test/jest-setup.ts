@@ -19,3 +19,12 @@ console.warn = (message, ...details) => {
     warn(message, ...details);
   }
 };
+
+// The preset's mock of View lacks the commands that a ripple sends.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  ...jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/ViewNativeComponent',
+  ),
+  __esModule: true,
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));
