@@ -1,1 +1,41 @@
-export const answers = {} as const;
+export const answers = {
+  call: 'Call {{number}}',
+  text: 'Text {{number}}',
+  open: 'Open {{url}}',
+  write: 'Write to {{address}}',
+  timer: 'Set a timer for {{duration}}',
+  alarm: 'Set an alarm for {{time}}',
+  duration: {
+    hours: '{{count}} h',
+    minutes: '{{count}} min',
+    seconds: '{{count}} s',
+  },
+  copy: 'Copy {{value}}',
+  copied: 'Copied {{value}}',
+  settingsTitle: 'Answers',
+  settingsFooter: 'Answers are worked out on this phone.',
+  tags: {
+    calculation: 'Calculator',
+    conversion: 'Units',
+    phoneNumber: 'Phone number',
+    url: 'Web address',
+    email: 'E-mail address',
+    timer: 'Clock',
+  },
+  names: {
+    calculation: 'Calculations',
+    conversion: 'Unit conversions',
+    phoneNumber: 'Call or text a number',
+    url: 'Open a web address',
+    email: 'Write to an e-mail address',
+    timer: 'Timers and alarms',
+  },
+  examples: {
+    calculation: '12*7, 15% of 80',
+    conversion: '5 km in miles, 70f to c',
+    phoneNumber: '415 555 0134',
+    url: 'example.com',
+    email: 'name@example.com',
+    timer: '15 min, 7:30',
+  },
+} as const;

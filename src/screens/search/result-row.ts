@@ -3,6 +3,8 @@ import type {
   Highlights,
   ShortcutAppearance,
 } from '../../components/ShortcutSummary';
+import type { ShortcutAction } from '../../model/shortcut';
+import type { Target } from '../../model/target';
 
 /** One row of the search screen, with what pressing it does. */
 export interface ResultRow {
@@ -11,4 +13,15 @@ export interface ResultRow {
   buttons?: readonly RowButton[];
   onPress: () => void;
   onLongPress?: () => void;
+}
+
+export function createButtons(
+  actions: readonly ShortcutAction[] | undefined,
+  openTarget: (target: Target) => void,
+): RowButton[] {
+  return (actions ?? []).map(({ label, glyph, target }) => ({
+    label,
+    glyph,
+    onPress: () => openTarget(target),
+  }));
 }

@@ -1,19 +1,27 @@
 import React, { useCallback, useState } from 'react';
 import { View } from 'react-native';
+import type { SearchProvider } from '../../../app-search/provider';
+import { parseScope } from '../../../app-search/query-scope';
 import { SearchField } from '../../../components/SearchField';
 import { t } from '../../../i18n';
 import type { Shortcut } from '../../../model/shortcut';
-import type { Target } from '../../../model/target';
+import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
+import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector, useServices } from '../../../store/hooks';
-import { launch } from '../../../store/search/launch';
-import { useSearchIndex } from '../../../store/search/useSearchIndex';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { useLaunch } from '../hooks/useLaunch';
-import type { ResultRow } from '../result-row';
+import { useQueryText } from '../hooks/useQueryText';
+import { useResultRows } from '../hooks/useResultRows';
+import { useSubmit } from '../hooks/useSubmit';
+import { AppRow } from './AppRow';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { ShortcutSheet } from './ShortcutSheet';
 import { StartView } from './StartView';
+import { SuggestionRow } from './SuggestionRow';
+
+/** Below this height, in dp, the names in the app row would cost a result. */
+const COMPACT_MAX_HEIGHT = 420;
 
 interface SearchPanelProps {
   isOverlay: boolean;
@@ -26,70 +34,79 @@ export function SearchPanel({
   initialText = '',
 }: SearchPanelProps): React.JSX.Element {
   const { host } = useServices();
-  const index = useSearchIndex();
   const inputRef = useInputFocus();
+  const providers = useAppSelector(selectEnabledProviders);
   const isReversed = useAppSelector(
     ({ settings }) =>
       (isOverlay ? settings.overlayInputPosition : settings.inputPosition) ===
       'bottom',
   );
-  const [query, setQuery] = useState(initialText);
+  const { text, isEdited, setText, getText } = useQueryText(initialText);
   const [sheetShortcut, setSheetShortcut] = useState<Shortcut | null>(null);
+  const [isCompact, setIsCompact] = useState(false);
 
   const runLaunch = useLaunch(
     useCallback(() => {
-      setQuery('');
+      setText('');
       if (isOverlay) {
         host.close();
       }
-    }, [host, isOverlay]),
+    }, [host, isOverlay, setText]),
   );
 
-  function createRow(shortcut: Shortcut, text: string): ResultRow {
-    const openTarget = (target: Target): void =>
-      runLaunch(launch({ target, choice: { id: shortcut.id, query: text } }));
-    return {
-      shortcut,
-      buttons: shortcut.buttons?.map(({ label, glyph, target }) => ({
-        label,
-        glyph,
-        onPress: () => openTarget(target),
-      })),
-      onPress: () => openTarget(shortcut.target),
-      onLongPress: () => setSheetShortcut(shortcut),
-    };
+  function handleFill(newText: string): void {
+    setText(newText);
+    inputRef.current?.focus();
+    host.showKeyboard();
   }
 
-  function listRows(text: string): ResultRow[] {
-    return index
-      .search(text)
-      .map(({ item, highlights }) => ({
-        ...createRow(item, text),
-        highlights,
-      }));
-  }
+  const handleSelectProvider = useCallback(
+    (provider: SearchProvider) => {
+      // A keyword with nothing after it is an ordinary query here.
+      const query = parseScope(getText(), providers)?.query || getText().trim();
+      runLaunch(searchInApp(provider, query));
+    },
+    [getText, providers, runLaunch],
+  );
 
-  function renderContent(): React.JSX.Element {
-    if (query.trim() === '') {
-      return (
-        <StartView
-          isOverlay={isOverlay}
-          isReversed={isReversed}
-          createRow={shortcut => createRow(shortcut, '')}
+  const { createRow, listRows } = useResultRows({
+    runLaunch,
+    onFill: handleFill,
+    onOpenSheet: setSheetShortcut,
+  });
+  const submitText = useSubmit(text, listRows, runLaunch);
+
+  function renderQueryContent(): React.JSX.Element {
+    const rows = listRows(text);
+    const scope = parseScope(text, providers);
+    return (
+      <>
+        <SuggestionRow
+          query={scope?.query ?? text.trim()}
+          scope={scope}
+          isEdited={isEdited}
+          isInputBelow={isReversed}
+          runLaunch={runLaunch}
+          onFill={handleFill}
         />
-      );
-    }
-    const rows = listRows(query);
-    return rows.length > 0 ? (
-      <ResultList query={query} rows={rows} isReversed={isReversed} />
-    ) : (
-      <NoResults isReversed={isReversed} />
+        <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
+          {rows.length > 0 ? (
+            <ResultList query={text} rows={rows} isReversed={isReversed} />
+          ) : (
+            <NoResults isReversed={isReversed} />
+          )}
+          <AppRow isCompact={isCompact} onSelect={handleSelectProvider} />
+        </View>
+      </>
     );
   }
 
   return (
     <View
       className={`flex-1 gap-3 py-2 ${isReversed ? 'flex-col-reverse' : 'flex-col'}`}
+      onLayout={event =>
+        setIsCompact(event.nativeEvent.layout.height < COMPACT_MAX_HEIGHT)
+      }
     >
       <View className="px-3">
         <SearchField
@@ -98,19 +115,25 @@ export function SearchPanel({
           placeholder={t('search.placeholder')}
           enterKeyHint="go"
           submitBehavior="submit"
-          value={query}
-          onChangeText={setQuery}
+          value={text}
+          onChangeText={setText}
           // The event's text is the field's own, which state may still trail.
-          onSubmitEditing={event =>
-            listRows(event.nativeEvent.text)[0]?.onPress()
-          }
+          onSubmitEditing={event => submitText(event.nativeEvent.text)}
         />
       </View>
-      {renderContent()}
+      {text.trim() === '' ? (
+        <StartView
+          isOverlay={isOverlay}
+          isReversed={isReversed}
+          createRow={shortcut => createRow(shortcut, '')}
+        />
+      ) : (
+        renderQueryContent()
+      )}
       {sheetShortcut && (
         <ShortcutSheet
           shortcut={sheetShortcut}
-          query={query}
+          query={text}
           runLaunch={runLaunch}
           onClose={() => setSheetShortcut(null)}
         />

@@ -1,0 +1,66 @@
+import type { Settings } from '../model/settings';
+import type { Shortcut } from '../model/shortcut';
+import { normalizeText } from '../search';
+import { parseEmailAddress, parsePhoneNumber, parseUrl } from './addresses';
+import type {
+  Answer,
+  AnswerKind,
+  AnswerParser,
+  DecimalSeparator,
+} from './answer';
+import { parseCalculation } from './calculation';
+import { parseTimerOrAlarm } from './clock';
+import { parseConversion } from './conversion';
+
+const MAX_TEXT_LENGTH = 2000;
+
+const PARSERS: Record<AnswerKind, AnswerParser> = {
+  calculation: parseCalculation,
+  conversion: parseConversion,
+  phoneNumber: parsePhoneNumber,
+  url: parseUrl,
+  email: parseEmailAddress,
+  timer: parseTimerOrAlarm,
+};
+
+export const ANSWER_KINDS = Object.keys(PARSERS) as AnswerKind[];
+
+/** The answer of the first enabled kind that reads `text`. */
+export function findAnswer(
+  text: string,
+  enabledKinds: Settings['answers'],
+  decimalSeparator: DecimalSeparator,
+): (Answer & { kind: AnswerKind }) | undefined {
+  if (text.length > MAX_TEXT_LENGTH) {
+    return undefined;
+  }
+  const trimmedText = text.trim().replace(/\s+/g, ' ');
+  for (const kind of ANSWER_KINDS) {
+    const answer =
+      enabledKinds[kind] && PARSERS[kind](trimmedText, decimalSeparator);
+    if (answer) {
+      return { ...answer, kind };
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Whether a search result keeps Enter although `text` has an answer. It does
+ * when it holds the text literally; a typo or initials match does not.
+ */
+export function outranksAnswer(
+  shortcut: Shortcut,
+  text: string,
+  kind: AnswerKind,
+): boolean {
+  if (shortcut.source === 'recent_search') {
+    return false;
+  }
+  const query = normalizeText(text);
+  return (
+    normalizeText(shortcut.title).includes(query) ||
+    shortcut.keywords.some(keyword => normalizeText(keyword) === query) ||
+    (kind === 'phoneNumber' && Boolean(shortcut.phoneNumbers?.length))
+  );
+}

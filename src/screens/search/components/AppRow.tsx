@@ -1,0 +1,73 @@
+import React, { memo } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import type { SearchProvider } from '../../../app-search/provider';
+import { Card } from '../../../components/Card';
+import { IconLabelButton } from '../../../components/IconLabelButton';
+import { ShortcutIcon } from '../../../components/ShortcutIcon';
+import { Touchable } from '../../../components/Touchable';
+import { t } from '../../../i18n';
+import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
+import { useAppSelector } from '../../../store/hooks';
+import { useTheme } from '../../../theme/ThemeProvider';
+
+const SCREEN_MARGIN = 12;
+const MIN_COLUMN_WIDTH = { labelled: 64, compact: 50 };
+
+interface AppRowProps {
+  /** Leaves out the names, where the keyboard leaves little room. */
+  isCompact: boolean;
+  onSelect: (provider: SearchProvider) => void;
+}
+
+/** The apps that can run the typed query. It does not render again on a keystroke. */
+export const AppRow = memo(function AppRowContent({
+  isCompact,
+  onSelect,
+}: AppRowProps): React.JSX.Element {
+  const providers = useAppSelector(selectEnabledProviders);
+  const { fontScale } = useTheme();
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const minWidth = isCompact
+    ? MIN_COLUMN_WIDTH.compact
+    : MIN_COLUMN_WIDTH.labelled * Math.max(fontScale, 1);
+  // The last column is cut in half, which shows that the row scrolls.
+  const columnCount = Math.floor(rowWidth / minWidth - 0.5) + 0.5;
+  const columnStyle = { width: rowWidth / columnCount };
+
+  function renderProvider(provider: SearchProvider): React.JSX.Element {
+    const label = t('appSearch.searchIn', { name: provider.name });
+    return isCompact ? (
+      <Touchable
+        aria-label={label}
+        onPress={() => onSelect(provider)}
+        className="h-12 items-center justify-center rounded-control"
+      >
+        <ShortcutIcon icon={provider.icon} size={32} />
+      </Touchable>
+    ) : (
+      <IconLabelButton
+        icon={provider.icon}
+        label={provider.name}
+        accessibilityLabel={label}
+        onPress={() => onSelect(provider)}
+        className="my-1"
+      />
+    );
+  }
+
+  return (
+    <Card testID="app-row" className="mx-3">
+      <FlatList
+        horizontal
+        data={providers}
+        keyExtractor={provider => provider.id}
+        initialNumToRender={Math.ceil(columnCount)}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        renderItem={({ item }) => (
+          <View style={columnStyle}>{renderProvider(item)}</View>
+        )}
+      />
+    </Card>
+  );
+});

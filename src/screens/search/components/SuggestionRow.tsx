@@ -1,0 +1,54 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import React from 'react';
+import { View } from 'react-native';
+import { canSendQuery } from '../../../app-search/suggestion-privacy';
+import { ChipRow } from '../../../components/Chip';
+import { t } from '../../../i18n';
+import { useAppSelector } from '../../../store/hooks';
+import { useSuggestionConsent } from '../../search-apps/hooks/useSuggestionConsent';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { SplitChip } from './SplitChip';
+import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
+
+interface SuggestionRowProps extends SuggestionChipsProps {
+  /** False for text that another app handed in. */
+  isEdited: boolean;
+}
+
+/** The chips, or the one-time offer of them. Its height is fixed, so results never shift. */
+export function SuggestionRow({
+  isEdited,
+  ...chipProps
+}: SuggestionRowProps): React.JSX.Element | null {
+  const isOn = useAppSelector(state => state.settings.suggestionsOn);
+  const isAsked = useAppSelector(state => state.settings.suggestionsAsked);
+  const isOnline = useIsOnline();
+  const { requestConsent, declineConsent } = useSuggestionConsent();
+  if (!isOn && isAsked) {
+    return null;
+  }
+
+  return (
+    <View testID="suggestion-row" className="-my-1.5 h-12">
+      {isOnline && isOn && isEdited && canSendQuery(chipProps.query) && (
+        <SuggestionChips {...chipProps} />
+      )}
+      {isOnline && !isOn && (
+        <ChipRow>
+          <SplitChip
+            icon={Sparkles}
+            color="primary"
+            label={t('appSearch.suggestions.offer')}
+            onPress={requestConsent}
+            secondaryAction={{
+              icon: X,
+              label: t('appSearch.suggestions.decline'),
+              onPress: declineConsent,
+            }}
+          />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
