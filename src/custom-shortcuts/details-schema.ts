@@ -19,7 +19,7 @@ export function createDetailsSchema(
     title: z
       .string()
       .trim()
-      .min(1, t('shortcuts.errors.nameMissing'))
+      .min(1, { error: t('shortcuts.errors.nameMissing'), abort: true })
       .refine(
         title => title === originalTitle?.trim() || isTitleValid(title),
         t('shortcuts.errors.nameTooLong', { max: MAX_TITLE_LENGTH }),

@@ -21,6 +21,13 @@ const EMBEDDED_LINK_PATTERNS = [
 const SENTENCE_PUNCTUATION = ".,;:!?'’";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
 
+/** Ends at a space, so that a link at the limit is left out rather than cut. */
+function getLeadingWords(text: string): string {
+  return text.length <= MAX_SCANNED_LENGTH
+    ? text
+    : text.slice(0, text.lastIndexOf(' ', MAX_SCANNED_LENGTH) + 1);
+}
+
 /** Drops the sentence's punctuation, and keeps a bracket that the link opened. */
 function trimLinkEnd(link: string): string {
   let end = link.length;
@@ -54,7 +61,7 @@ export function parseSharedText({
   text,
   subject = '',
 }: SharedText): SharedLink {
-  const scannedText = text.slice(0, MAX_SCANNED_LENGTH).trim();
+  const scannedText = getLeadingWords(text).trim();
   const link = findLink(scannedText);
   if (link === undefined) {
     return { title: truncateTitle(subject) || truncateTitle(text), url: '' };

@@ -14,7 +14,7 @@ function findMatch(pattern: RegExp, text: string): string | null {
 /** The text itself, or the first path segment of a pasted link, decoded. */
 function parseUsername(text: string): string | null {
   const segment = findMatch(
-    /^[^\s/]*(?:\/\/)?[^\s/]+\/([^\s/?#]+)\/?(?:\?|$)/,
+    /^(?:https?:\/\/)?[^\s/:]+\/([^\s/?#]+)\/?(?:\?|$)/,
     text,
   );
   try {

@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openTab, pressControl, waitUntilIndexed } from './render-app';
+
+export async function openNewShortcut(targetType?) {
+  await openTab('Shortcuts');
+  await pressControl('New shortcut');
+  await screen.findByLabelText('Name');
+  if (targetType) {
+    await pressControl(targetType, 'radio');
+  }
+}
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses Save, and waits for the Shortcuts tab. */
+export async function saveShortcut(phone) {
+  await pressControl('Save');
+  await screen.findByLabelText('Filter shortcuts');
+  await waitUntilIndexed(phone);
+}
+
+export function readStoredSlice(phone, name) {
+  return JSON.parse(phone.state.storage[`persist:${name}`] ?? '{}').state;
+}
