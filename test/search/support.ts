@@ -7,6 +7,7 @@ import {
 } from '../../src/search';
 
 export const NOW = Date.UTC(2027, 0, 15, 12);
+export const RESULT_LIMIT = 50;
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
@@ -18,6 +19,7 @@ export function createItem(input: ItemInput): SearchItem {
   return { id: fields.title, keywords: [], ...fields };
 }
 
+/** The default search behaviour, without usage, pins or hidden items. */
 export function createContext(
   overrides: Partial<RankingContext> = {},
 ): RankingContext {
@@ -30,7 +32,7 @@ export function createContext(
     hiddenIds: new Set(),
     sources: ['contact', 'app'],
     matching: { initials: true, substring: true, typos: true },
-    limit: 50,
+    limit: RESULT_LIMIT,
     ...overrides,
   };
 }
