@@ -6,7 +6,7 @@ import type { Conversation } from '../services/chats';
 import type { ContactRow } from '../services/contacts';
 import { findApp } from './app-source';
 import { NO_KEYWORDS } from './collections';
-import { createRowTarget, MESSENGERS } from './messengers';
+import { createRowTarget, MESSENGERS, readWhatsAppNumber } from './messengers';
 import { isSamePhoneNumber } from './phone-numbers';
 import type { Source } from './source';
 
@@ -17,14 +17,13 @@ function readPhoneNumber({
   shortcutId,
   personUri,
 }: Conversation): string | undefined {
-  const digits = shortcutId?.match(/^(\d+)@s\.whatsapp\.net$/)?.[1];
-  if (digits) {
-    return `+${digits}`;
-  }
-  return personUri
-    ?.replace(/%2B/i, '+')
-    .replace(/%20/g, '')
-    .match(/^tel:(\+?[\d ().-]+)$/)?.[1];
+  return (
+    readWhatsAppNumber(shortcutId) ??
+    personUri
+      ?.replace(/%2B/i, '+')
+      .replace(/%20/g, '')
+      .match(/^tel:(\+?[\d ().-]+)$/)?.[1]
+  );
 }
 
 /** A name can belong to two people, so only the number or the lookup key identifies a row. */

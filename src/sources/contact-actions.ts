@@ -7,6 +7,7 @@ import {
   MESSENGER_ACTION_TYPES,
   type MessengerActionType,
   MESSENGERS,
+  readWhatsAppNumber,
 } from './messengers';
 import { isServiceCode } from './phone-numbers';
 
@@ -86,13 +87,9 @@ export function createAddressActions(
   );
 }
 
-/** WhatsApp stores `<digits>@s.whatsapp.net`; Telegram stores a user id, which is left out. */
+/** Telegram stores a user id in `value`, which is left out. */
 function readMessengerNumber(value: string | null): string | undefined {
-  const digits = value?.match(/^(\d+)@s\.whatsapp\.net$/)?.[1];
-  if (digits) {
-    return `+${digits}`;
-  }
-  return value?.startsWith('+') ? value : undefined;
+  return value?.startsWith('+') ? value : readWhatsAppNumber(value);
 }
 
 /** One sheet entry for each row that a messenger added to the contact. */

@@ -6,7 +6,7 @@ export const MESSENGER_ACTION_TYPES = ['chat', 'voice', 'video'] as const;
 export type MessengerActionType = (typeof MESSENGER_ACTION_TYPES)[number];
 
 /** An app that adds rows of its own MIME types to the contacts that use it. */
-export interface Messenger {
+interface Messenger {
   name: string;
   packageName: string;
   mimeTypes: Record<MessengerActionType, string>;
@@ -64,4 +64,12 @@ export const MESSENGERS: readonly Messenger[] = [
 export function createRowTarget({ dataId, mimeType }: ContactRow): Target {
   const data = `content://com.android.contacts/data/${dataId}`;
   return { type: 'intent', intent: { action: ACTION_VIEW, data, mimeType } };
+}
+
+/** The international number in a WhatsApp id of the form `<digits>@s.whatsapp.net`. */
+export function readWhatsAppNumber(
+  id: string | null | undefined,
+): string | undefined {
+  const digits = id?.match(/^(\d+)@s\.whatsapp\.net$/)?.[1];
+  return digits && `+${digits}`;
 }

@@ -40,7 +40,7 @@ function FailureCard({
   const { host } = useServices();
   return (
     <Card className="max-h-[80%] w-[86%] max-w-sm">
-      <ScrollView contentContainerClassName="gap-1 px-5 pb-2 pt-6">
+      <ScrollView contentContainerClassName="gap-2 px-5 pb-2 pt-6">
         <View aria-live="polite" className="items-center gap-2 pb-4">
           <IconTile icon={TriangleAlert} tint="amber" size={48} />
           <AppText role="heading" variant="heading" className="text-center">

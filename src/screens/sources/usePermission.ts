@@ -10,7 +10,7 @@ import { selectPermissionStatus } from '../../store/catalog/catalog-selectors';
 import { requestPermission } from '../../store/catalog/permissions';
 import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
 
-export interface PermissionControl {
+interface PermissionControl {
   /** Undefined until Android has answered. */
   status: PermissionStatus | undefined;
   isGranted: boolean;

@@ -10,7 +10,7 @@ import { selectSourceStatus } from '../../../store/catalog/catalog-selectors';
 import type { SourceStatus } from '../../../store/catalog/catalog-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectOriginalShortcuts } from '../../../store/search/source-selectors';
-import { settingsChanged } from '../../../store/settings-slice';
+import { sourceSwitched } from '../../../store/settings-slice';
 import { GrantButton } from './GrantButton';
 
 const SOURCE_ICONS: Record<SourceId, [GlyphName, TintName]> = {
@@ -53,10 +53,9 @@ export function SourceRow({ id }: SourceRowProps): React.JSX.Element {
   const itemCount = useAppSelector(
     state => selectOriginalShortcuts(state, id).length,
   );
-  const disabledSources = useAppSelector(
-    state => state.settings.disabledSources,
+  const isOn = useAppSelector(
+    state => !state.settings.disabledSources.includes(id),
   );
-  const isOn = !disabledSources.includes(id);
   const permission = findSource(id)?.permission;
   const [glyph, tint] = SOURCE_ICONS[id];
   const content = {
@@ -64,16 +63,6 @@ export function SourceRow({ id }: SourceRowProps): React.JSX.Element {
     subtitle: describeStatus(status, itemCount),
     leading: <IconTile icon={GLYPHS[glyph]} tint={tint} />,
   };
-
-  function handleChange(): void {
-    dispatch(
-      settingsChanged({
-        disabledSources: isOn
-          ? [...disabledSources, id]
-          : disabledSources.filter(source => source !== id),
-      }),
-    );
-  }
 
   return isOn && permission && status === 'needs_permission' ? (
     <ListRow
@@ -85,7 +74,7 @@ export function SourceRow({ id }: SourceRowProps): React.JSX.Element {
       {...content}
       subtitleColor={status === 'failed' ? 'danger' : 'muted'}
       isOn={isOn}
-      onChange={handleChange}
+      onChange={() => dispatch(sourceSwitched({ source: id, isOn: !isOn }))}
     />
   );
 }
