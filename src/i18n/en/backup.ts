@@ -3,7 +3,7 @@ export const backup = {
   /** Day.js formats. */
   dateFormat: 'D MMM YYYY',
   dateTimeFormat: 'D MMM YYYY, HH:mm',
-  noBackup: 'No backup yet',
+  noBackup: 'No backup from this phone',
   noBackupHint: 'Save one file, and a new phone starts where this one left off',
   lastBackup: 'Last backup',
   lastBackupDate: 'Last backup {{date}}',
