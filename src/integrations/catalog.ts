@@ -10,6 +10,8 @@ export type ImportType = 'forums' | 'places';
 
 interface ProviderDetails {
   name: string;
+  /** Replaces `name` in the tag of a result, where space is short. */
+  shortName?: string;
   itemKinds: readonly IntegrationItemKind[];
   /** A glyph gives way to the installed app's own icon. */
   icon: Icon;
@@ -46,6 +48,7 @@ export const PROVIDERS: readonly Provider[] = [
     id: 'google_calendar',
     route: 'server',
     name: 'Google Calendar',
+    shortName: 'Calendar',
     itemKinds: ['event'],
     icon: BRAND_ICONS.googlecalendar,
     packageNames: ['com.google.android.calendar'],
@@ -71,6 +74,7 @@ export const PROVIDERS: readonly Provider[] = [
     id: 'google_maps',
     route: 'import',
     name: 'Google Maps',
+    shortName: 'Maps',
     itemKinds: ['place', 'map'],
     icon: BRAND_ICONS.googlemaps,
     packageNames: ['com.google.android.apps.maps'],

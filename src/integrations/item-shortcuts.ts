@@ -56,7 +56,7 @@ export function createItemShortcuts(
       providerId: provider.id,
       title: item.title,
       subtitle: [staleLabel, label, detail].filter(Boolean).join(' · '),
-      tag: provider.name,
+      tag: provider.shortName ?? provider.name,
       keywords: detail ? [detail] : [],
       icon,
       target: createTarget(item, provider.packageNames[0]),

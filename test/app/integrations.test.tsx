@@ -147,6 +147,14 @@ describe('adding items by hand', () => {
     await expectRows(['Old Quay']);
   });
 
+  test('an import that cannot be saved says so', async () => {
+    const phone = await openIntegrations({ pickedDocument: SAVED_LIST });
+    await updatePhone(phone, { storageFailure: 'write' });
+    await pressControl('Connect Google Maps');
+    await pressControl(/^Import from Google Takeout/);
+    expect(await screen.findByText(/^Added, but not saved/)).toBeOnTheScreen();
+  });
+
   test('a removed item returns with Undo', async () => {
     await importSavedList();
     await pressControl('Remove Old Quay');

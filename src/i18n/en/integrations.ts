@@ -86,7 +86,7 @@ export const integrations = {
   },
   offline: {
     title: 'You are offline',
-    message: 'Your items are still in search. Syncing resumes by itself.',
+    message: 'Your items stay in search, and sync later.',
   },
   sourceOff: {
     title: 'Integrations are off in search',
@@ -151,7 +151,7 @@ export const integrations = {
     artist: 'artists',
     playlist: 'playlists',
     subscription: 'subscriptions',
-    watch_later: 'Watch later',
+    watch_later: 'Watch\u00A0later',
     event: 'upcoming events',
     workspace: 'workspace',
     channel: 'channels',
@@ -200,6 +200,7 @@ export const integrations = {
       'Skipped {{count, number}} entry without a usable name or link.',
     skipped_other:
       'Skipped {{count, number}} entries without a usable name or link.',
+    notSaved: 'Added, but not saved yet. Free some space on your phone.',
     failedTitle: 'Nothing was imported',
     chooseAnother: 'Choose another file',
     failures: {

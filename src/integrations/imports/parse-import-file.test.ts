@@ -84,7 +84,8 @@ describe('a saved list', () => {
   });
 
   test('names a place from its link when no column has titles', () => {
-    const text = 'URL\nhttps://www.google.com/maps/place/Old+Quay/';
+    const text =
+      'Note,URL\nGood bread,https://www.google.com/maps/place/Old+Quay/';
     expect(listTitles('places', text)).toEqual(['Old Quay']);
   });
 

@@ -12,6 +12,7 @@ import {
 
 const LINK_COLUMN_PATTERN = /^(?:google maps )?(?:url|link)$/;
 const TITLE_COLUMN_PATTERN = /^(?:title|name)$/;
+const NOTE_COLUMN = 'note';
 const JSON_START_PATTERN = /^(?:\{|\[\s*[{\]])/;
 
 const optionalText = z.string().nullish();
@@ -96,6 +97,15 @@ function isLinkColumn(name: string): boolean {
   return LINK_COLUMN_PATTERN.test(name);
 }
 
+/** Takeout may translate the header, but it puts the title first. -1 without one. */
+function findTitleIndex(header: string[]): number {
+  const titleIndex = header.findIndex(name => TITLE_COLUMN_PATTERN.test(name));
+  if (titleIndex >= 0 || header.includes(NOTE_COLUMN)) {
+    return titleIndex;
+  }
+  return header.findIndex(name => name !== '' && !isLinkColumn(name));
+}
+
 function parseSavedList(text: string): (IntegrationItem | null)[] {
   const table = parseCsvTable(text, cells => cells.some(isLinkColumn));
   if (!table) {
@@ -103,12 +113,7 @@ function parseSavedList(text: string): (IntegrationItem | null)[] {
   }
   const { header, rows } = table;
   const linkIndex = header.findIndex(isLinkColumn);
-  // Takeout may translate the header, but it puts the title first.
-  const titleIndex = header.indexOf(
-    header.find(name => TITLE_COLUMN_PATTERN.test(name)) ??
-      header.find(name => name !== '' && !isLinkColumn(name)) ??
-      '',
-  );
+  const titleIndex = findTitleIndex(header);
   return rows.map(row =>
     createPlace({ link: row[linkIndex], name: row[titleIndex] }),
   );

@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import { PROVIDERS } from '../../integrations/catalog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { loadConfiguredProviders } from '../../store/integrations/connect-integration';
-import { sourceSwitched } from '../../store/integrations/source-switch';
+import { sourceSwitched } from '../../store/settings-slice';
 import { IntegrationCard } from './components/IntegrationCard';
 import { useIsOnline } from './hooks/useIsOnline';
 

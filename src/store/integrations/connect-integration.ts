@@ -81,7 +81,9 @@ export function connectTasker(
     if (failure !== 'tasker_permission') {
       return failure;
     }
-    await dispatch(requestPermission('tasker'));
-    return dispatch(syncIntegration(provider));
+    return dispatch(requestPermission('tasker')).then(
+      () => dispatch(syncIntegration(provider)),
+      () => failure,
+    );
   };
 }

@@ -2,7 +2,7 @@ import type { Provider } from '../../integrations/catalog';
 import { createItemShortcutId } from '../../integrations/item-shortcuts';
 import { createTokenRef } from '../../integrations/token-store';
 import { createShortcutId } from '../../model/shortcut';
-import { sourceSwitched } from './source-switch';
+import { sourceSwitched } from '../settings-slice';
 import { shortcutsRemoved } from '../shortcut-events';
 import type { AppThunk } from '../types';
 import { integrationDisconnected } from './integration-events';

@@ -1,7 +1,10 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { areItemListsEqual } from '../../integrations/item-list';
-import { integrationItemListSchema } from '../../model/integration';
+import {
+  type IntegrationItem,
+  integrationItemListSchema,
+} from '../../model/integration';
 import {
   addedItemsChanged,
   integrationDisconnected,
@@ -19,9 +22,11 @@ export const integrationItemsSchema = z.object({
   /** Imported or typed by the user, and untouched by a sync. */
   added: itemsByProviderSchema,
 });
-type IntegrationItemsState = z.infer<typeof integrationItemsSchema>;
 
-const initialState: IntegrationItemsState = { synced: {}, added: {} };
+const initialState: z.infer<typeof integrationItemsSchema> = {
+  synced: {},
+  added: {},
+};
 
 export const integrationItemsSlice = createSlice({
   name: 'integrationItems',
@@ -29,16 +34,15 @@ export const integrationItemsSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(syncSucceeded, (state: IntegrationItemsState, action) => {
-        const { id, items } = action.payload;
-        const storedItems = original(state)?.synced[id] ?? [];
+      .addCase(syncSucceeded, (state, { payload: { id, items } }) => {
+        const storedItems = original(state).synced[id] ?? [];
         // The same state is neither written nor indexed again.
         if (!areItemListsEqual(storedItems, items)) {
-          state.synced[id] = items;
+          state.synced[id] = items as IntegrationItem[];
         }
       })
-      .addCase(addedItemsChanged, (state: IntegrationItemsState, action) => {
-        state.added[action.payload.id] = action.payload.items;
+      .addCase(addedItemsChanged, (state, { payload: { id, items } }) => {
+        state.added[id] = items as IntegrationItem[];
       })
       .addCase(integrationDisconnected, (state, { payload: id }) => {
         delete state.synced[id];

@@ -9,7 +9,7 @@ import { useToast } from '../../../components/ToastProvider';
 import { t } from '../../../i18n';
 import type { ImportType } from '../../../integrations/catalog';
 import type { IntegrationItem } from '../../../model/integration';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useEnvironment } from '../../../store/hooks';
 import { addItems, importFile } from '../../../store/integrations/added-items';
 import { ForumForm } from './ForumForm';
 import { PlaceForm } from './PlaceForm';
@@ -35,9 +35,15 @@ export function AddItemsSection({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
+  const { saveState } = useEnvironment();
   const [isImporting, setIsImporting] = useState(false);
   const [isFormOpen, setIsFormOpen] = useState(false);
   const EntryForm = ENTRY_FORMS[importType];
+
+  async function reportAddition(message: string): Promise<void> {
+    const isSaved = await saveState();
+    showToast({ message: isSaved ? message : t('integrations.add.notSaved') });
+  }
 
   async function handleImport(): Promise<void> {
     setIsImporting(true);
@@ -45,7 +51,7 @@ export function AddItemsSection({
     setIsImporting(false);
     if (outcome.type === 'imported') {
       const { addedCount, skippedCount } = outcome;
-      showToast({ message: describeAddition(addedCount, skippedCount) });
+      await reportAddition(describeAddition(addedCount, skippedCount));
     } else if (outcome.type === 'failed') {
       const shouldRetry = await confirm({
         title: t('integrations.add.failedTitle'),
@@ -61,7 +67,7 @@ export function AddItemsSection({
 
   function handleSubmit(items: IntegrationItem[]): void {
     const addedCount = dispatch(addItems(providerId, items));
-    showToast({ message: describeAddition(addedCount) });
+    void reportAddition(describeAddition(addedCount));
     setIsFormOpen(false);
   }
 

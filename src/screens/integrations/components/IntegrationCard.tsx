@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import React from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -6,9 +7,10 @@ import { Card } from '../../../components/Card';
 import { ShortcutIcon } from '../../../components/ShortcutIcon';
 import { StatusPill } from '../../../components/StatusPill';
 import { Touchable } from '../../../components/Touchable';
-import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { t } from '../../../i18n';
 import type { Provider } from '../../../integrations/catalog';
+import { useTheme } from '../../../theme/ThemeProvider';
 import { describeItemKinds, describeSummary, getNotice } from '../card-text';
 import { useCardActions } from '../hooks/useCardActions';
 import { useIntegration } from '../hooks/useIntegration';
@@ -46,6 +48,7 @@ export function IntegrationCard({
   const state = useIntegration(provider);
   const actions = useCardActions(state, onOpen);
   const notice = getNotice(state);
+  const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const { name } = provider;
 
@@ -59,7 +62,12 @@ export function IntegrationCard({
     <>
       <ShortcutIcon icon={state.icon} />
       <View className="flex-1 items-start">
-        <AppText variant="title">{name}</AppText>
+        <View className="max-w-full flex-row items-center gap-0.5">
+          <AppText variant="title" className="shrink">
+            {name}
+          </AppText>
+          {onOpen && <ChevronRight size={16} color={colors.muted} />}
+        </View>
         <AppText variant="caption" color="muted">
           {describeItemKinds(provider)}
         </AppText>

@@ -9,7 +9,7 @@ import {
 import { disconnectIntegration } from '../../../store/integrations/disconnect-integration';
 import { operationEnded } from '../../../store/integrations/integration-activity-slice';
 import { syncIntegration } from '../../../store/integrations/sync-integration';
-import { sourceSwitched } from '../../../store/integrations/source-switch';
+import { sourceSwitched } from '../../../store/settings-slice';
 import { usePermission } from '../../sources/usePermission';
 import { useFailureReport } from './useFailureReport';
 import type { IntegrationState } from './useIntegration';

@@ -34,23 +34,27 @@ export function useIntegration(provider: Provider): IntegrationState {
   const { id, route, packageNames } = provider;
   const apps = useAppSelector(selectInstalledApps);
   const now = useAppSelector(state => state.integrationActivity.now);
+  const status = useAppSelector(state =>
+    selectIntegrationStatus(state, provider),
+  );
   const sourceShortcuts = useAppSelector(state =>
     selectSourceShortcuts(state, route === 'chat' ? 'chat' : 'integration'),
   );
   const shortcuts = useMemo(
     () =>
-      sourceShortcuts.filter(
-        ({ providerId, expiresAt = Infinity }) =>
-          (route === 'chat' || providerId === id) && expiresAt > now,
+      sourceShortcuts.filter(({ providerId, expiresAt = Infinity }) =>
+        route === 'chat'
+          ? status === 'connected'
+          : providerId === id && expiresAt > now,
       ),
-    [sourceShortcuts, route, id, now],
+    [sourceShortcuts, route, status, id, now],
   );
   const app = findProviderApp(provider, apps);
 
   return {
     provider,
     icon: getProviderIcon(provider, app?.iconUri),
-    status: useAppSelector(state => selectIntegrationStatus(state, provider)),
+    status,
     connection: useAppSelector(state => selectConnection(state, id)),
     canSync: useAppSelector(state => selectCanSync(state, provider)),
     isConfigured: useAppSelector(
