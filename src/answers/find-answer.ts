@@ -13,6 +13,8 @@ import { parseTimerOrAlarm } from './clock';
 import { parseConversion } from './conversion';
 
 const MAX_TEXT_LENGTH = 2000;
+/** Part of a phone number, which may read as a calculation too, as "415-555" does. */
+const PARTIAL_NUMBER_PATTERN = /^[(+]*[\d ()./-]+$/;
 
 const PARSERS: Record<AnswerKind, AnswerParser> = {
   calculation: parseCalculation,
@@ -47,13 +49,9 @@ export function findAnswer(
 
 /**
  * Whether a search result keeps Enter although `text` has an answer. It does
- * when it holds the text literally; a typo or initials match does not.
+ * when it holds the text literally; a typo match or an earlier search does not.
  */
-export function outranksAnswer(
-  shortcut: Shortcut,
-  text: string,
-  kind: AnswerKind,
-): boolean {
+export function outranksAnswer(shortcut: Shortcut, text: string): boolean {
   if (shortcut.source === 'recent_search') {
     return false;
   }
@@ -61,6 +59,7 @@ export function outranksAnswer(
   return (
     normalizeText(shortcut.title).includes(query) ||
     shortcut.keywords.some(keyword => normalizeText(keyword) === query) ||
-    (kind === 'phoneNumber' && Boolean(shortcut.phoneNumbers?.length))
+    (Boolean(shortcut.phoneNumbers?.length) &&
+      PARTIAL_NUMBER_PATTERN.test(query))
   );
 }

@@ -11,7 +11,7 @@ export const appSearch = {
     decline: 'No suggestions',
     consentTitle: 'Show web suggestions?',
     consentMessage:
-      'What you type, which may be a name, is sent to a suggestion service. It goes through Keyhop’s server, which hides who you are and stores nothing.\n\nText that looks like a phone number, e-mail address, link or calculation stays on this phone.',
+      'What you type, which may be a name, is sent to a suggestion service. It goes through Keyhop’s server, which hides who you are and keeps no log of it.\n\nText that looks like a phone number, e-mail address, link or calculation stays on this phone.',
     consentConfirm: 'Turn on',
     consentCancel: 'No thanks',
     settingsTitle: 'Suggestions',

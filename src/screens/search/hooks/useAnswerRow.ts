@@ -60,7 +60,7 @@ export function useAnswerRow(runLaunch: RunLaunch): FindAnswerRow {
         shortcut: { source: 'assistant', title, subtitle, tag, icon },
         ...actions,
       },
-      index: bestResult && outranksAnswer(bestResult, text, kind) ? 1 : 0,
+      index: bestResult && outranksAnswer(bestResult, text) ? 1 : 0,
     };
   };
 }
