@@ -65,9 +65,9 @@ func TestCrashRejectsAnInvalidBodyWithoutRepeatingIt(t *testing.T) {
 	server := newTestServer(t)
 
 	for body, expected := range map[string]string{
-		"":                       "request body must have a value",
+		"":                       "must be valid JSON",
 		"bella":                  "must be valid JSON",
-		validCrashBody + "bella": "",
+		validCrashBody + "bella": "must be valid JSON",
 		`{"stackTrace":"bella","appVersion":"1"}`:                     "deviceModel",
 		buildCrashBody(t, "contact", "bella"):                         "contact",
 		buildCrashBody(t, "stackTrace", ""):                           "stackTrace",

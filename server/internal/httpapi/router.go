@@ -9,7 +9,6 @@ import (
 	"runtime/debug"
 	"time"
 
-	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 
@@ -101,8 +100,7 @@ func registerGuards(app *fiber.App, settings config.API) error {
 			if operation.Security != nil {
 				app.Add(methods, fiberPath, newAuthenticator(*operation.Security, settings.MaintainerToken))
 			}
-			route := &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: operation}
-			app.Add(methods, fiberPath, newValidator(route))
+			app.Add(methods, fiberPath, newValidator(operation))
 		}
 	}
 	return nil

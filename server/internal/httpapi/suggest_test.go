@@ -87,7 +87,7 @@ func TestSuggestRejectsInvalidParametersWithoutRepeatingThem(t *testing.T) {
 	server := newTestServer(t)
 
 	for queryString, expected := range map[string]string{
-		"":                                 "parameter q must have a value",
+		"":                                 "parameter q is invalid: it is required",
 		"q=":                               "parameter q",
 		"q=" + strings.Repeat("bella", 41): "parameter q is invalid: maximum string length is 200",
 		"q=a&kind=bella":                   "parameter kind is invalid",

@@ -1,78 +1,78 @@
 package httpapi
 
 import (
-	"bytes"
+	"encoding/json"
 	"errors"
 	"fmt"
-	"io"
-	"net/http"
-	"net/url"
+	"strconv"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
 	"github.com/gofiber/fiber/v3"
 
 	"keyhop/server/api"
 )
 
-// newValidator rejects a request whose parameters or body do not match route's operation.
-func newValidator(route *routers.Route) fiber.Handler {
-	options := &openapi3filter.Options{
-		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-		SkipSettingDefaults: true,
-	}
+// newValidator rejects a request whose parameters or JSON body do not match operation's schemas.
+// It reads them from Fiber: converting each request for openapi3filter takes as long as serving a
+// cached suggestion.
+func newValidator(operation *openapi3.Operation) fiber.Handler {
 	return func(c fiber.Ctx) error {
-		pathParameters := map[string]string{}
-		for _, name := range c.Route().Params {
-			pathParameters[name] = c.Params(name)
+		for _, parameter := range operation.Parameters {
+			if err := validateParameter(c, parameter.Value); err != nil {
+				return newValidationError("parameter "+parameter.Value.Name, err)
+			}
 		}
-
-		err := openapi3filter.ValidateRequest(c.Context(), &openapi3filter.RequestValidationInput{
-			Request:    convertRequest(c),
-			PathParams: pathParameters,
-			Route:      route,
-			Options:    options,
-		})
-		if err != nil {
-			return newError(api.ErrorCodeInvalidRequest, describeValidationError(err))
+		if operation.RequestBody != nil {
+			if err := validateBody(c, operation.RequestBody.Value); err != nil {
+				return newValidationError("request body", err)
+			}
 		}
 		return c.Next()
 	}
 }
 
-// convertRequest copies only what the OpenAPI file constrains: the query and the body. Fiber's
-// adaptor also copies every header, which takes a fifth of the time of a cached suggestion.
-func convertRequest(c fiber.Ctx) *http.Request {
-	request := &http.Request{Method: c.Method(), URL: &url.URL{RawQuery: string(c.Request().URI().QueryString())}}
-	if body := c.BodyRaw(); len(body) > 0 {
-		request.Header = http.Header{fiber.HeaderContentType: {c.Get(fiber.HeaderContentType)}}
-		request.Body = io.NopCloser(bytes.NewReader(body))
+// validateParameter handles what the OpenAPI file uses: strings and integers, in a path or query.
+func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
+	var text string
+	switch {
+	case parameter.In == openapi3.ParameterInPath:
+		text = c.Params(parameter.Name)
+	case c.Request().URI().QueryArgs().Has(parameter.Name):
+		text = c.Query(parameter.Name)
+	case parameter.Required:
+		return errors.New("it is required")
+	default:
+		return nil
 	}
-	return request
+
+	schema := parameter.Schema.Value
+	if !schema.Type.Is(openapi3.TypeInteger) {
+		return schema.VisitJSON(text)
+	}
+	number, err := strconv.ParseInt(text, 10, 64)
+	if err != nil {
+		return errors.New("value must be an integer")
+	}
+	return schema.VisitJSON(number)
 }
 
-// describeValidationError names the field and the reason. The library's text quotes the value.
-func describeValidationError(err error) string {
-	subject := "request body"
-	requestError, ok := errors.AsType[*openapi3filter.RequestError](err)
-	if ok && requestError.Parameter != nil {
-		subject = "parameter " + requestError.Parameter.Name
+func validateBody(c fiber.Ctx, body *openapi3.RequestBody) error {
+	var value any
+	if !c.Is("json") || json.Unmarshal(c.BodyRaw(), &value) != nil {
+		return errors.New("it must be valid JSON with the content type application/json")
 	}
+	return body.Content.Get(fiber.MIMEApplicationJSON).Schema.Value.VisitJSON(value)
+}
 
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		if pointer := schemaError.JSONPointer(); len(pointer) > 0 {
-			subject = "property " + strings.Join(pointer, ".")
-		}
-		return fmt.Sprintf("%s is invalid: %s", subject, schemaError.Reason)
+// newValidationError names the field and the reason. A schema error's own text quotes the value.
+func newValidationError(subject string, err error) error {
+	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
+	if !ok {
+		return newError(api.ErrorCodeInvalidRequest, fmt.Sprintf("%s is invalid: %s", subject, err))
 	}
-	switch {
-	case errors.Is(err, openapi3filter.ErrInvalidRequired), errors.Is(err, openapi3filter.ErrInvalidEmptyValue):
-		return subject + " must have a value"
-	case ok && requestError.RequestBody != nil:
-		return subject + " must be valid JSON with the content type application/json"
-	default:
-		return subject + " has the wrong type"
+	if pointer := schemaError.JSONPointer(); len(pointer) > 0 {
+		subject = "property " + strings.Join(pointer, ".")
 	}
+	return newError(api.ErrorCodeInvalidRequest, fmt.Sprintf("%s is invalid: %s", subject, schemaError.Reason))
 }

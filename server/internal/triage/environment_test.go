@@ -18,9 +18,9 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/emersion/go-smtp"
-	"github.com/hibiken/asynq"
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -74,13 +74,16 @@ func (environment *testEnvironment) startRedis() {
 		environment.settings.RedisURL = "redis://" + miniredis.RunT(t).Addr()
 		return
 	}
-	redis, err := asynq.ParseRedisURI(environment.settings.RedisURL)
+	options, err := redis.ParseURL(environment.settings.RedisURL)
 	require.NoError(t, err)
 	t.Cleanup(func() {
-		inspector := asynq.NewInspector(redis)
-		defer inspector.Close()
-		// The queue does not exist if the test enqueued nothing.
-		_ = inspector.DeleteQueue(environment.settings.QueueName, true)
+		ctx, queueName := context.Background(), environment.settings.QueueName
+		client := redis.NewClient(options)
+		defer client.Close()
+		require.NoError(t, client.SRem(ctx, "asynq:queues", queueName).Err())
+		for _, key := range client.Keys(ctx, "asynq:{"+queueName+"}:*").Val() {
+			require.NoError(t, client.Del(ctx, key).Err())
+		}
 	})
 }
 
