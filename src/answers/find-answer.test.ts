@@ -142,7 +142,7 @@ test.each([
   '2027-01-15', '15.01.2027', '1/15/27', '01/02', '2026-2027', '2027-11',
   'notes.md', 'archive.zip', 'node.js', 'IMG-2027.jpg', '1920x1080.png', 'covid-19',
   '5 km in kg', '5 things to do', '1 constructor to m', 'constructor(1)+1',
-  '25:00', '13pm', '0 min', '25 h', 'javascript:alert(1)', 'ann@', 'file:///a.com',
+  '25:00', '13pm', '0 min', '25 h', 'intent://a.com', 'ann@', 'file:///a.com',
 ])('"%s" has no answer', text => {
   expect(getAnswer(text)).toBeUndefined();
 });

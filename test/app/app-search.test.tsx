@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createApp } from '../fakes';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import React from 'react';
+import { App } from '../../App';
+import { createApp, createFakePhone } from '../fakes';
 import { listIntents, YOUTUBE } from '../support/app-search';
 import {
   answerDialog,
+  createStoredRows,
   getSearchField,
   listRowTitles,
   openSettings,
@@ -13,6 +16,7 @@ import {
   startApp,
   typeQuery,
   updatePhone,
+  waitUntilIndexed,
 } from '../support/render-app';
 
 const NOTES = createApp('Notes', 'org.example.notes');
@@ -98,11 +102,39 @@ describe('Enter', () => {
     ]);
   });
 
+  test('during start-up waits for the sources instead of searching the web', async () => {
+    const phone = createFakePhone({
+      apps: [NOTES],
+      storage: createStoredRows({ onboarding: { isComplete: true } }),
+    });
+    let resolveApps;
+    const appsPromise = new Promise(resolve => (resolveApps = resolve));
+    phone.services.apps.listApps = () => appsPromise;
+    await render(<App services={phone.services} />);
+    await typeQuery('notes');
+    await pressEnter();
+    expect(phone.state.launches).toEqual([]);
+
+    await act(async () => resolveApps([NOTES]));
+    await waitUntilIndexed(phone);
+    expect(phone.state.launches).toMatchObject([
+      { type: 'app', packageName: NOTES.packageName },
+    ]);
+  });
+
   test('in an empty field opens nothing', async () => {
     const phone = await startApp();
     await pressEnter(' ');
     expect(phone.state.launches).toEqual([]);
   });
+});
+
+test('the overlay forgets its text when Keyhop leaves the foreground', async () => {
+  const phone = await startApp();
+  await act(async () => phone.sendEntryRequest({ type: 'overlay', text: 'a' }));
+  expect(getSearchField()).toHaveDisplayValue('a');
+  await updatePhone(phone, { isForeground: false });
+  expect(getSearchField()).toHaveDisplayValue('');
 });
 
 describe('a keyword', () => {

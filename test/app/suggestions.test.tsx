@@ -10,7 +10,7 @@ import {
   typeQuery,
 } from '../support/render-app';
 
-const OFFER_LABEL = 'Turn on web suggestions';
+const OFFER_LABEL = 'Turn on suggestions';
 
 async function startWithSuggestions(slices = SUGGESTIONS_ON) {
   const phone = await startApp({ apps: [YOUTUBE] }, slices);

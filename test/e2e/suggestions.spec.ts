@@ -22,7 +22,7 @@ test('chips arrive through the server after consent, and search', async ({
 }) => {
   await openApp();
   await getSearchField(page).fill('lofi');
-  await page.getByRole('button', { name: 'Turn on web suggestions' }).click();
+  await page.getByRole('button', { name: 'Turn on suggestions' }).click();
   expect(await upstream.listRequests()).toEqual([]);
 
   await page.getByRole('button', { name: 'Turn on', exact: true }).click();

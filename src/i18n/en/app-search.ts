@@ -7,7 +7,7 @@ export const appSearch = {
   suggestions: {
     search: 'Search for {{suggestion}}',
     fill: 'Put {{suggestion}} in the search field',
-    offer: 'Turn on web suggestions',
+    offer: 'Turn on suggestions',
     decline: 'No suggestions',
     consentTitle: 'Show web suggestions?',
     consentMessage:

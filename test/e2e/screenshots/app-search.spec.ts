@@ -43,7 +43,7 @@ captureQuery('app-search-overlay', 'lofi', 'lofi hip hop', {
   parameters: { entry: 'overlay', keyboard: 1 },
 });
 captureQuery('app-search-scope', 'yt bo', 'bossa nova cafe', { slices });
-captureQuery('app-search-offer', 'you', 'Turn on web suggestions');
+captureQuery('app-search-offer', 'you', 'Turn on suggestions');
 captureQuery('answer-conversion', '5 km in miles', '= 3.10686 miles');
 captureQuery('answer-phone', '212 555 0100', 'Call 212 555 0100', {
   slices,
@@ -52,7 +52,7 @@ captureQuery('answer-phone', '212 555 0100', 'Call 212 555 0100', {
 
 captureScreen('app-search-consent', async page => {
   await typeQuery(page, 'lofi');
-  await pressButton(page, 'Turn on web suggestions');
+  await pressButton(page, 'Turn on suggestions');
   await expect(page.getByText('Show web suggestions?')).toBeVisible();
 });
 

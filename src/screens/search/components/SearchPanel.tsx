@@ -1,4 +1,4 @@
-import React, { useCallback, useState } from 'react';
+import React, { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { SearchProvider } from '../../../app-search/provider';
 import { parseScope } from '../../../app-search/query-scope';
@@ -52,6 +52,17 @@ export function SearchPanel({
         host.close();
       }
     }, [host, isOverlay, setText]),
+  );
+
+  // The activity outlives the overlay, so the next opening would flash this text.
+  useEffect(
+    () =>
+      host.subscribeToForeground(isForeground => {
+        if (isOverlay && !isForeground) {
+          setText('');
+        }
+      }),
+    [host, isOverlay, setText],
   );
 
   function handleFill(newText: string): void {
@@ -111,6 +122,8 @@ export function SearchPanel({
       <View className="px-3">
         <SearchField
           ref={inputRef}
+          // Android drops the keyboard request of a field that is not attached yet.
+          autoFocus
           variant="search"
           placeholder={t('search.placeholder')}
           enterKeyHint="go"

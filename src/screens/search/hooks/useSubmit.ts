@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { selectDefaultProvider } from '../../../store/app-search/provider-selectors';
 import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector } from '../../../store/hooks';
@@ -18,22 +18,23 @@ export function useSubmit(
 ): (text: string) => void {
   const defaultProvider = useAppSelector(selectDefaultProvider);
   const isIndexing = useAppSelector(selectIsIndexing);
-  const [pendingText, setPendingText] = useState<string>();
+  const pendingTextRef = useRef<string>(null);
 
   function submitText(text: string): void {
     const [firstRow] = listRows(text);
     if (firstRow) {
       firstRow.onPress();
     } else if (isIndexing) {
-      setPendingText(text);
+      pendingTextRef.current = text;
     } else if (text.trim() !== '') {
       runLaunch(searchInApp(defaultProvider, text.trim()));
     }
   }
 
   useEffect(() => {
-    if (pendingText !== undefined && !isIndexing) {
-      setPendingText(undefined);
+    const pendingText = pendingTextRef.current;
+    if (pendingText !== null && !isIndexing) {
+      pendingTextRef.current = null;
       if (pendingText === currentText) {
         submitText(pendingText);
       }
