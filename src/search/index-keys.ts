@@ -1,6 +1,4 @@
-import { CharacterType, type FoldedText } from './character-folding';
-import type { Entry } from './entry';
-import { isLongField, type Field } from './field';
+import type { FoldedText } from './character-folding';
 import { removeSeparators } from './normalization';
 import { startsWithSeparator } from './query';
 
@@ -8,23 +6,29 @@ import { startsWithSeparator } from './query';
  * An index key is its kind plus a weighted sum of up to five code units. An entry is
  * listed under all of its keys, and a matcher names keys that each of its matches must
  * have. A collision only adds a candidate, which the matcher then rejects.
+ *
+ * Only word prefix keys are even. A typo unites 17 of their lists, and this keeps them
+ * out of the buckets of the long lists for single letters and pairs.
  */
-const KeyKind = {
-  wholeText: 0,
+export const KeyKind = {
+  wordPrefix: 0,
   substring: 1,
-  wordPrefix: 2,
-  titlePrefix: 3,
-  initialsPair: 4,
-  longFieldInitialsPair: 5,
+  wholeText: 3,
+  titlePrefix: 5,
+  initials: 7,
+  scatteredInitials: 9,
 } as const;
 
-/** Arbitrary primes, one for each position. */
-const WEIGHTS = [1_299_709, 746_773, 350_377, 104_729, 7919];
-const [FIRST_WEIGHT, SECOND_WEIGHT, THIRD_WEIGHT] = WEIGHTS;
+/** Twice an arbitrary prime for each position. */
+export const WEIGHTS = [1_299_709, 746_773, 350_377, 104_729, 7919].map(
+  prime => prime * 2,
+);
 
-const WORD_PREFIX_KEY_LENGTH = WEIGHTS.length;
+export const WORD_PREFIX_KEY_LENGTH = WEIGHTS.length;
 const SUBSTRING_KEY_LENGTH = 3;
-const TITLE_PREFIX_KEY_LENGTH = 3;
+export const INITIALS_KEY_LENGTH = 3;
+export const SCATTERED_INITIALS_KEY_LENGTH = 2;
+export const TITLE_PREFIX_KEY_LENGTH = 3;
 /** Wildcard keys exist for prefixes of this length and longer. */
 export const MIN_TYPO_KEY_TEXT_LENGTH = 4;
 /** Stands for any code unit: it adds nothing to the sum. */
@@ -42,7 +46,8 @@ function createKey(kind: number, text: string, maxLength: number): number {
 export function createWholeTextKey(text: string): number {
   const lastCode = text.charCodeAt(text.length - 1) || 0;
   return (
-    createKey(KeyKind.wholeText, text, WEIGHTS.length) + lastCode * text.length
+    createKey(KeyKind.wholeText, text, WEIGHTS.length) +
+    lastCode * text.length * 2
   );
 }
 
@@ -55,15 +60,19 @@ function createWordPrefixKey(prefix: string): number {
   return createKey(KeyKind.wordPrefix, prefix, WORD_PREFIX_KEY_LENGTH);
 }
 
-/** Keys of any entry whose text without separators has the non-empty `compactText`. */
-export function listSubstringKeys(compactText: string): number[] {
+/** A key for each run of `length` code units, or one for all of a shorter `text`. */
+function listWindowKeys(kind: number, text: string, length: number): number[] {
   const keys: number[] = [];
   let start = 0;
   do {
-    const rest = compactText.slice(start++);
-    keys.push(createKey(KeyKind.substring, rest, SUBSTRING_KEY_LENGTH));
-  } while (start + SUBSTRING_KEY_LENGTH <= compactText.length);
+    keys.push(createKey(kind, text.slice(start++), length));
+  } while (start + length <= text.length);
   return keys;
+}
+
+/** Keys of any entry whose text without separators has the non-empty `compactText`. */
+export function listSubstringKeys(compactText: string): number[] {
+  return listWindowKeys(KeyKind.substring, compactText, SUBSTRING_KEY_LENGTH);
 }
 
 /** Keys of any entry that has each code unit of `text`, separators included. */
@@ -101,96 +110,16 @@ export function listTypoKeys(typed: string): number[] {
   return keys;
 }
 
-/** Keys of any entry that has the code units of `initials` as initials, in order. */
-export function listInitialsKeys(
-  initials: string,
-  requiresLongField = false,
-): number[] {
-  const kind = requiresLongField
-    ? KeyKind.longFieldInitialsPair
-    : KeyKind.initialsPair;
-  const keys = [createWordPrefixKey(initials[0])];
-  for (let index = 1; index < initials.length; index++) {
-    keys.push(createKey(kind, initials.slice(index - 1), 2));
-  }
-  return keys;
+/** Keys of any entry that has `initials` consecutively, or in order in a short field. */
+export function listInitialsKeys(initials: string): number[] {
+  return listWindowKeys(KeyKind.initials, initials, INITIALS_KEY_LENGTH);
 }
 
-// The functions below compute the same sums incrementally, since they dominate indexing.
-
-function addSubstringKeys(keys: number[], compactText: string): void {
-  let second = 0;
-  let third = 0;
-  for (let index = compactText.length - 1; index >= 0; index--) {
-    const first = compactText.charCodeAt(index);
-    const unigramKey = KeyKind.substring + first * FIRST_WEIGHT;
-    const bigramKey = unigramKey + second * SECOND_WEIGHT;
-    keys.push(unigramKey, bigramKey, bigramKey + third * THIRD_WEIGHT);
-    third = second;
-    second = first;
-  }
-}
-
-function addSeparatorKeys(keys: number[], { text, types }: Field): void {
-  let index = types.indexOf(CharacterType.separator);
-  while (index >= 0) {
-    keys.push(KeyKind.substring + text.charCodeAt(index) * FIRST_WEIGHT);
-    index = types.indexOf(CharacterType.separator, index + 1);
-  }
-}
-
-/** Adds each prefix of the text at `start`, the longest ones also with each wildcard. */
-function addWordPrefixKeys(keys: number[], text: string, start: number): void {
-  const length = Math.min(text.length - start, WORD_PREFIX_KEY_LENGTH);
-  const terms: number[] = [];
-  let key: number = KeyKind.wordPrefix;
-  for (let index = 0; index < length; index++) {
-    const term = text.charCodeAt(start + index) * WEIGHTS[index];
-    key += term;
-    keys.push(key);
-    if (index + 1 >= MIN_TYPO_KEY_TEXT_LENGTH) {
-      for (let wildcardIndex = 0; wildcardIndex < index; wildcardIndex++) {
-        keys.push(key - terms[wildcardIndex]);
-      }
-    }
-    terms.push(term);
-  }
-}
-
-function addInitialsPairKeys(
-  keys: number[],
-  kind: number,
-  initials: string,
-): void {
-  for (let first = 0; first < initials.length; first++) {
-    const firstKey = kind + initials.charCodeAt(first) * FIRST_WEIGHT;
-    for (let second = first + 1; second < initials.length; second++) {
-      keys.push(firstKey + initials.charCodeAt(second) * SECOND_WEIGHT);
-    }
-  }
-}
-
-function addFieldKeys(keys: number[], field: Field): void {
-  const { text, compactText, initials } = field;
-  keys.push(createWholeTextKey(text));
-  addSeparatorKeys(keys, field);
-  addSubstringKeys(keys, compactText);
-  field.starts.forEach(start => addWordPrefixKeys(keys, text, start));
-  addInitialsPairKeys(keys, KeyKind.initialsPair, initials);
-  if (isLongField(field)) {
-    addInitialsPairKeys(keys, KeyKind.longFieldInitialsPair, initials);
-  }
-  if (field.role !== 'keyword') {
-    for (let length = 1; length <= TITLE_PREFIX_KEY_LENGTH; length++) {
-      keys.push(createKey(KeyKind.titlePrefix, compactText, length));
-    }
-  }
-}
-
-/** All keys of `entry`, possibly with duplicates. */
-export function listEntryKeys(entry: Entry): number[] {
-  const keys: number[] = [];
-  entry.fields.forEach(field => addFieldKeys(keys, field));
-  entry.phoneNumbers.forEach(({ digits }) => addSubstringKeys(keys, digits));
-  return keys;
+/** Keys of any entry that has two or more `initials` in order in a long field. */
+export function listScatteredInitialsKeys(initials: string): number[] {
+  return listWindowKeys(
+    KeyKind.scatteredInitials,
+    initials,
+    SCATTERED_INITIALS_KEY_LENGTH,
+  );
 }

@@ -1,9 +1,10 @@
 import type { Entry } from './entry';
-import { listEntryKeys } from './index-keys';
+import { listEntryKeys } from './entry-keys';
 import type { SlicedTask } from './sliced-task';
 
+/** The bucket count is even, so that odd and even keys never share a bucket. */
 const BUCKETS_PER_ENTRY = 48;
-const MAX_BUCKET_COUNT = 499_979;
+const MAX_BUCKET_COUNT = 499_978;
 const BUCKETS_PER_STEP = 4096;
 const MAX_UINT16_ENTRY_COUNT = 2 ** 16;
 
@@ -22,7 +23,7 @@ export function* buildPostingLists(
   entries: readonly Entry[],
 ): SlicedTask<PostingLists> {
   const bucketCount = Math.min(
-    entries.length * BUCKETS_PER_ENTRY + 1,
+    entries.length * BUCKETS_PER_ENTRY + 2,
     MAX_BUCKET_COUNT,
   );
   const offsets = new Uint32Array(bucketCount + 1);

@@ -38,7 +38,7 @@ export class SearchIndex<Item extends SearchItem> {
   private scope: RankingScope<Item> | undefined;
 
   /**
-   * Replaces the items of `source`, awaiting `yieldControl` every few milliseconds. The
+   * Replaces the items of `source`, awaiting `yieldControl` about once a frame. The
    * previous items are served until it resolves. A later call for the same source makes
    * this one resolve early, without effect.
    */

@@ -1,7 +1,8 @@
 /** A computation that yields wherever it may be paused. */
 export type SlicedTask<Result> = Generator<void, Result>;
 
-const SLICE_DURATION_MS = 5;
+/** On Android a yield lasts until the next frame, so a slice takes most of one. */
+const SLICE_DURATION_MS = 12;
 /** Merging this many values between pauses takes well under a slice. */
 const MERGE_STEP_LENGTH = 512;
 

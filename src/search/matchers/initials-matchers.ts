@@ -1,6 +1,6 @@
 import { createCharacterMask } from '../character-mask';
 import { isLongField, type Words } from '../field';
-import { listInitialsKeys } from '../index-keys';
+import { listInitialsKeys, listScatteredInitialsKeys } from '../index-keys';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import {
@@ -54,7 +54,12 @@ function createInitialsMatcher(
 ): Matcher {
   return {
     kind,
-    condition: { keys: listInitialsKeys(text, kind === 'scatteredInitials') },
+    condition: {
+      keys:
+        kind === 'scatteredInitials'
+          ? listScatteredInitialsKeys(text)
+          : listInitialsKeys(text),
+    },
     titlePrefix: firstLetter,
     initialsMask: createCharacterMask(text),
     matchEntry: entry => matchFields(entry, matchField),

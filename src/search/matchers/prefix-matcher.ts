@@ -66,7 +66,7 @@ export function findWordPrefixes(
 }
 
 export function sortRanges(ranges: TextRange[]): TextRange[] {
-  return ranges.sort((a, b) => a.start - b.start);
+  return ranges.length < 2 ? ranges : ranges.sort((a, b) => a.start - b.start);
 }
 
 export function createPrefixCondition(token: FoldedText): KeyCondition {

@@ -110,7 +110,7 @@ function createReadingMatcher({
   return field => {
     const ranges = findWordPrefixes(field, prefixes);
     const typoRange = ranges && findNearPrefix(field, mistyped, ranges);
-    return ranges && typoRange && sortRanges([...ranges, typoRange]);
+    return ranges && typoRange && sortRanges(ranges.concat(typoRange));
   };
 }
 
