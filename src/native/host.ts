@@ -41,6 +41,8 @@ export const homeScreen: HomeScreen = {
     NativeHomeScreen.requestPinShortcut(shortcutId, label, iconUri ?? null),
   requestPinWidget: () => NativeHomeScreen.requestPinWidget(),
   requestAddTile: () => NativeHomeScreen.requestAddTile(),
+  isSearchAppListed: () => NativeHomeScreen.isSearchAppListed(),
+  setSearchAppListed: isListed => NativeHomeScreen.setSearchAppListed(isListed),
   finishPick(shortcut) {
     if (!shortcut) {
       return NativeHomeScreen.cancelPick();

@@ -46,6 +46,9 @@ export interface HomeScreen {
   requestPinShortcut(shortcut: HomeScreenShortcut): Promise<void>;
   requestPinWidget(): Promise<void>;
   requestAddTile(): Promise<void>;
+  /** Whether the app list has a second entry, "Keyhop search", that opens the overlay. */
+  isSearchAppListed(): Promise<boolean>;
+  setSearchAppListed(isListed: boolean): Promise<void>;
   /** Answers a `pick` request and closes Keyhop. Null cancels it. */
   finishPick(shortcut: HomeScreenShortcut | null): Promise<void>;
 }

@@ -161,6 +161,14 @@ describe('launcher set-up', () => {
     ]);
   });
 
+  test('Keyhop search can be listed as an app', async () => {
+    const phone = await startApp();
+    await openSettings('Open from anywhere');
+    await pressControl(/^List Keyhop search as an app/, 'switch');
+    expect(phone.state.isSearchAppListed).toBe(true);
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
+
   test('the assistant row opens the assistant settings', async () => {
     const phone = await openLauncherSetup();
     await pressControl(/^Make Keyhop your assistant/);

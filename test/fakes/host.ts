@@ -46,6 +46,9 @@ export function createFakeHomeScreen({
     requestPinShortcut: shortcut => requestPin({ type: 'shortcut', shortcut }),
     requestPinWidget: () => requestPin({ type: 'widget' }),
     requestAddTile: () => requestPin({ type: 'tile' }),
+    isSearchAppListed: async () => state.isSearchAppListed,
+    setSearchAppListed: async isSearchAppListed =>
+      update({ isSearchAppListed }),
     async finishPick(shortcut) {
       recordRequest({ type: 'pick', shortcut });
       update(CLOSED_STATE);

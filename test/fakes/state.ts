@@ -111,6 +111,7 @@ export interface FakePhoneState {
   hasDarkSystemBars: boolean;
   wallpaperColor: string | null;
   isPinningSupported: boolean;
+  isSearchAppListed: boolean;
   homeScreenRequests: HomeScreenRequest[];
 
   billingOutcome: BillingOutcome;
@@ -185,6 +186,7 @@ export function createEmptyState(): FakePhoneState {
     hasDarkSystemBars: false,
     wallpaperColor: null,
     isPinningSupported: true,
+    isSearchAppListed: false,
     homeScreenRequests: [],
     billingOutcome: 'purchased',
     isPurchased: false,

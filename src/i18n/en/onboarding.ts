@@ -101,21 +101,23 @@ export const onboarding = {
         'Under Shortcuts, choose Keyhop, then Keyhop search.',
       ],
       lawnchair: [
+        'Turn on “List Keyhop search as an app” below.',
         'Hold the home screen, then open Home settings and Gestures.',
-        'Choose a gesture, such as Double tap.',
-        'Choose Open app, then Keyhop.',
+        'Choose a gesture, then Open app and Keyhop search.',
       ],
       niagara: [
-        'Open Niagara’s settings and find the Niagara Button.',
-        'Turn it on and choose its tap action.',
-        'Choose Keyhop from your apps.',
+        'Turn on “List Keyhop search as an app” below.',
+        'In Niagara’s settings, turn on the Niagara Button.',
+        'For its tap action, choose Keyhop search from your apps.',
       ],
       other: [
         'Look for Gestures in your launcher’s settings.',
-        'Choose the shortcut Keyhop search, or else the Keyhop app.',
+        'Choose the shortcut Keyhop search, or list it as an app below.',
         'No gestures? Add the widget or the tile below.',
       ],
     },
+    searchApp: 'List Keyhop search as an app',
+    searchAppHint: 'For gestures that can only open an app',
     ways: {
       widget: {
         title: 'Add the search widget',

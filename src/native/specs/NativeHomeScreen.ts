@@ -8,6 +8,8 @@ export interface Spec extends TurboModule {
   ): Promise<void>;
   requestPinWidget(): Promise<void>;
   requestAddTile(): Promise<void>;
+  isSearchAppListed(): Promise<boolean>;
+  setSearchAppListed(isListed: boolean): Promise<void>;
   finishPick(
     shortcutId: string | null,
     label: string,

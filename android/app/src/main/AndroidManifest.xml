@@ -75,6 +75,19 @@
             </intent-filter>
         </activity>
 
+        <!-- A second entry in the app list, for launchers whose gestures can only open an app. -->
+        <activity-alias
+            android:name=".entry.SearchAppAlias"
+            android:enabled="false"
+            android:exported="true"
+            android:label="@string/overlay_label"
+            android:targetActivity=".entry.EntryActivity">
+            <intent-filter>
+                <action android:name="android.intent.action.MAIN" />
+                <category android:name="android.intent.category.LAUNCHER" />
+            </intent-filter>
+        </activity-alias>
+
         <activity-alias
             android:name=".entry.SelectedTextAlias"
             android:exported="true"

@@ -12,6 +12,7 @@ import type { TintName } from '../../../model/icon';
 import type { Services } from '../../../services';
 import { useServices } from '../../../store/hooks';
 import { createSearchShortcut } from '../../entry/search-shortcut';
+import { SearchAppSwitch } from './SearchAppSwitch';
 
 interface EntryPoint {
   id: 'widget' | 'icon' | 'tile' | 'assistant';
@@ -71,13 +72,14 @@ function EntryPointRow({
   );
 }
 
-/** The ways to open search that need no launcher gesture. */
+/** The ways to open search that work with any launcher. */
 export function EntryPoints(): React.JSX.Element {
   return (
     <Section title={t('onboarding.launcher.waysTitle')}>
       {ENTRY_POINTS.map(entryPoint => (
         <EntryPointRow key={entryPoint.id} {...entryPoint} />
       ))}
+      <SearchAppSwitch />
     </Section>
   );
 }
