@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { t } from '../../i18n';
 import { getProvider } from '../../integrations/catalog';
 import type { Shortcut } from '../../model/shortcut';
+import { useIsKeyboardShown } from '../../navigation/KeyboardInset';
 import type { RootRoutes } from '../../navigation/routes';
 import { useSearchIndex } from '../../store/search/useSearchIndex';
 import { AddItemsSection } from './components/AddItemsSection';
@@ -38,16 +39,20 @@ export function IntegrationScreen(): React.JSX.Element {
   const state = useIntegration(provider);
   const [query, setQuery] = useState('');
   const shortcuts = useFilteredShortcuts(state.shortcuts, query);
+  const isKeyboardShown = useIsKeyboardShown();
   const itemCount = state.shortcuts.length;
 
   const header = (
     <View className="gap-3 pb-3 pt-1">
-      <IntegrationCard provider={provider} />
+      {/* The keyboard leaves room only for the form, or for the matches. */}
+      {!isKeyboardShown && <IntegrationCard provider={provider} />}
       {provider.importType && (
-        <AddItemsSection
-          providerId={provider.id}
-          importType={provider.importType}
-        />
+        <View className={isKeyboardShown && query !== '' ? 'hidden' : 'flex'}>
+          <AddItemsSection
+            providerId={provider.id}
+            importType={provider.importType}
+          />
+        </View>
       )}
       {itemCount === 0 ? (
         <NoItems state={state} />

@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import type { Provider } from '../../integrations/catalog';
 import type { IntegrationState } from './hooks/useIntegration';
 
-export interface Notice {
+interface Notice {
   message: string;
   color: 'muted' | 'warning' | 'danger';
 }

@@ -93,24 +93,22 @@ captureScreen('integration-import-refused', async page => {
   await expect(page.getByText('Nothing was imported')).toBeVisible();
 });
 
-captureScreen(
-  'integration-place-form',
-  async page => {
-    await openIntegrations(page);
-    await pressButton(page, 'Connect Google Maps');
-    await page.getByRole('button', { name: 'Paste a link' }).click();
-    await page.getByLabel('Link', { exact: true }).fill('https://example.com');
-    await pressButton(page, 'Add');
-    await expect(page.getByText(/^Paste a Google Maps link/)).toBeVisible();
-  },
-  { parameters: { keyboard: 1 } },
-);
+captureScreen('integration-place-form', async (page, { phone }) => {
+  await openIntegrations(page);
+  await pressButton(page, 'Connect Google Maps');
+  await page.getByRole('button', { name: 'Paste a link' }).click();
+  await page.getByLabel('Link', { exact: true }).fill('https://example.com');
+  await phone.update({ keyboardHeight: 280 });
+  await pressButton(page, 'Add');
+  await expect(page.getByText(/^Paste a Google Maps link/)).toBeVisible();
+});
 
 captureScreen(
   'integration-tasker-access',
   async page => {
     await openIntegrations(page);
     await openProvider(page, 'tasker');
+    await expect(page.getByText('Find it in a letter or two')).toBeVisible();
     await getCard(page, 'tasker').getByLabel('Connect Tasker').click();
     await expect(page.getByText('Keyhop cannot read your tasks')).toBeVisible();
   },

@@ -96,7 +96,7 @@ export function IntegrationCard({
           {notice.message}
         </AppText>
       )}
-      <View className="min-h-14 flex-row flex-wrap items-center justify-end gap-x-1 px-3.5 pb-2">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-1 px-3.5 pb-2">
         <AppText
           aria-live="polite"
           variant="caption"

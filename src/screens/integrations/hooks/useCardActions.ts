@@ -14,7 +14,7 @@ import { usePermission } from '../../sources/usePermission';
 import { useFailureReport } from './useFailureReport';
 import type { IntegrationState } from './useIntegration';
 
-export interface CardAction {
+interface CardAction {
   type: 'connect' | 'reconnect' | 'disconnect' | 'sync' | 'add' | 'cancel';
   onPress: () => void;
 }
