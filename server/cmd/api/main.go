@@ -51,7 +51,7 @@ func runAPI(ctx context.Context, logger *slog.Logger) error {
 			VideoURLTemplate: settings.SuggestVideoURL,
 			Timeout:          suggest.DefaultTimeout,
 		}),
-		Integrations: httpapi.NewIntegrationHandlers(integrationConfig),
+		Integrations: integrationConfig,
 	})
 	if err != nil {
 		return err

@@ -62,7 +62,7 @@ func TestLiveClosesAtShutdown(t *testing.T) {
 }
 
 func TestLiveRejectsARequestWithoutUpgrade(t *testing.T) {
-	response := newTestServer(t, withMaintainerToken).get("/crash/live", bearer(testMaintainerToken))
+	response := newTestServer(t, withMaintainerToken).get("/crash/live", withBearerToken(testMaintainerToken))
 
 	requireErrorCode(t, response, api.ErrorCodeInvalidRequest)
 }

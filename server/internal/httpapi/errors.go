@@ -39,9 +39,13 @@ func newError(code api.ErrorCode, message string) error {
 	return &responseError{body: api.Error{Code: code, Message: message}}
 }
 
-// newDatabaseError logs cause, which names the database's host, without showing it to the client.
+// newErrorWithCause is newError with a cause, which can name hosts, for the log alone.
+func newErrorWithCause(code api.ErrorCode, message string, cause error) error {
+	return fmt.Errorf("%w: %w", newError(code, message), cause)
+}
+
 func newDatabaseError(cause error) error {
-	return fmt.Errorf("%w: %w", newError(api.ErrorCodeDatabaseUnavailable, "the database is unavailable"), cause)
+	return newErrorWithCause(api.ErrorCodeDatabaseUnavailable, "the database is unavailable", cause)
 }
 
 func newErrorHandler(logger *slog.Logger) fiber.ErrorHandler {

@@ -15,7 +15,8 @@ const healthTimeout = 800 * time.Millisecond
 func (h *handlers) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, healthTimeout)
 	defer cancel()
-	if !h.store.IsAvailable(ctx) {
+	if err := h.store.CheckHealth(ctx); err != nil {
+		h.logger.Error("database is unavailable", "error", err)
 		return api.GetHealth200JSONResponse{Database: api.HealthDatabaseDown}, nil
 	}
 	return api.GetHealth200JSONResponse{Database: api.HealthDatabaseUp}, nil

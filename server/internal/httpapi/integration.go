@@ -10,31 +10,15 @@ import (
 	"keyhop/server/internal/integration"
 )
 
-// IntegrationHandlers serves the operations under /integrations and /oauth, and assetlinks.json.
-type IntegrationHandlers struct {
-	clients                 []*integration.Client
-	certificateFingerprints []string
-}
-
-// NewIntegrationHandlers returns handlers for the providers that have credentials in config.
-func NewIntegrationHandlers(config integration.Config) *IntegrationHandlers {
-	return &IntegrationHandlers{
-		clients:                 integration.NewClients(config),
-		certificateFingerprints: config.CertificateFingerprints,
-	}
-}
-
-// ListIntegrations serves GET /integrations.
-func (h *IntegrationHandlers) ListIntegrations(context.Context, api.ListIntegrationsRequestObject) (api.ListIntegrationsResponseObject, error) {
-	providers := make([]api.ProviderAuthorization, len(h.clients))
-	for index, client := range h.clients {
+func (h *handlers) ListIntegrations(context.Context, api.ListIntegrationsRequestObject) (api.ListIntegrationsResponseObject, error) {
+	providers := make([]api.ProviderAuthorization, len(h.providerClients))
+	for index, client := range h.providerClients {
 		providers[index] = client.DescribeAuthorization()
 	}
 	return api.ListIntegrations200JSONResponse{Providers: providers}, nil
 }
 
-// ExchangeToken serves POST /integrations/{id}/token.
-func (h *IntegrationHandlers) ExchangeToken(ctx context.Context, request api.ExchangeTokenRequestObject) (api.ExchangeTokenResponseObject, error) {
+func (h *handlers) ExchangeToken(ctx context.Context, request api.ExchangeTokenRequestObject) (api.ExchangeTokenResponseObject, error) {
 	client, err := h.findClient(request.ID)
 	if err != nil {
 		return nil, err
@@ -46,8 +30,7 @@ func (h *IntegrationHandlers) ExchangeToken(ctx context.Context, request api.Exc
 	return api.ExchangeToken200JSONResponse(token), nil
 }
 
-// RefreshToken serves POST /integrations/{id}/refresh.
-func (h *IntegrationHandlers) RefreshToken(ctx context.Context, request api.RefreshTokenRequestObject) (api.RefreshTokenResponseObject, error) {
+func (h *handlers) RefreshToken(ctx context.Context, request api.RefreshTokenRequestObject) (api.RefreshTokenResponseObject, error) {
 	client, err := h.findClient(request.ID)
 	if err != nil {
 		return nil, err
@@ -59,8 +42,7 @@ func (h *IntegrationHandlers) RefreshToken(ctx context.Context, request api.Refr
 	return api.RefreshToken200JSONResponse(token), nil
 }
 
-// ListItems serves GET /integrations/{id}/items.
-func (h *IntegrationHandlers) ListItems(ctx context.Context, request api.ListItemsRequestObject) (api.ListItemsResponseObject, error) {
+func (h *handlers) ListItems(ctx context.Context, request api.ListItemsRequestObject) (api.ListItemsResponseObject, error) {
 	client, err := h.findClient(request.ID)
 	if err != nil {
 		return nil, err
@@ -73,8 +55,8 @@ func (h *IntegrationHandlers) ListItems(ctx context.Context, request api.ListIte
 	return api.ListItems200JSONResponse(items), nil
 }
 
-func (h *IntegrationHandlers) findClient(id api.IntegrationID) (*integration.Client, error) {
-	for _, client := range h.clients {
+func (h *handlers) findClient(id api.IntegrationID) (*integration.Client, error) {
+	for _, client := range h.providerClients {
 		if client.ID() == id {
 			return client, nil
 		}
@@ -83,8 +65,13 @@ func (h *IntegrationHandlers) findClient(id api.IntegrationID) (*integration.Cli
 }
 
 func convertProviderError(client *integration.Client, err error) error {
-	if providerError, ok := errors.AsType[*integration.Error](err); ok {
-		return newError(providerError.Code, fmt.Sprintf("%s: %s", client.ID(), providerError))
+	providerError, ok := errors.AsType[*integration.Error](err)
+	if !ok {
+		return err
 	}
-	return err
+	message := fmt.Sprintf("%s: %s", client.ID(), providerError)
+	if cause := providerError.Unwrap(); cause != nil {
+		return newErrorWithCause(providerError.Code, message, cause)
+	}
+	return newError(providerError.Code, message)
 }

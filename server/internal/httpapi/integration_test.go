@@ -27,7 +27,7 @@ func newIntegrationServer(t *testing.T, id api.IntegrationID, provider http.Hand
 
 	config, err := integration.LoadConfig("https://keyhop.example")
 	require.NoError(t, err)
-	return newTestServer(t, func(dependencies *Dependencies) { dependencies.Integrations = NewIntegrationHandlers(config) })
+	return newTestServer(t, func(dependencies *Dependencies) { dependencies.Integrations = config })
 }
 
 // providerStub gives every request the same response and keeps the first request.
@@ -67,11 +67,7 @@ func TestListIntegrationsDescribesConfiguredProvidersWithoutSecret(t *testing.T)
 }
 
 func TestListIntegrationsIsEmptyWithoutCredentials(t *testing.T) {
-	server := newTestServer(t, func(dependencies *Dependencies) {
-		dependencies.Integrations = NewIntegrationHandlers(integration.Config{})
-	})
-
-	assert.JSONEq(t, `{"providers":[]}`, server.get("/integrations").Body)
+	assert.JSONEq(t, `{"providers":[]}`, newTestServer(t).get("/integrations").Body)
 }
 
 func TestProviderWithoutCredentialsIsNotConfigured(t *testing.T) {
@@ -80,7 +76,7 @@ func TestProviderWithoutCredentialsIsNotConfigured(t *testing.T) {
 	for _, response := range []testResponse{
 		server.post("/integrations/reddit/token", `{"code":"code"}`),
 		server.post("/integrations/reddit/refresh", `{"refreshToken":"refresh"}`),
-		server.get("/integrations/reddit/items", bearer("access")),
+		server.get("/integrations/reddit/items", withBearerToken("access")),
 		server.get("/oauth/reddit/callback?code=code"),
 	} {
 		requireErrorCode(t, response, api.ErrorCodeProviderNotConfigured)
@@ -120,7 +116,7 @@ func TestListItemsForwardsTokenAndSince(t *testing.T) {
 		"htmlLink":"https://g.example/e","start":{"date":"2027-03-02"},"end":{"date":"2027-03-03"}}]}`)
 
 	response := newIntegrationServer(t, api.IntegrationIDGoogleCalendar, provider).
-		get("/integrations/google_calendar/items?since=1800000000000", bearer("access"))
+		get("/integrations/google_calendar/items?since=1800000000000", withBearerToken("access"))
 
 	require.JSONEq(t, `{"isTruncated":false,"items":[{"id":"event:e","kind":"event","title":"Offsite",
 		"webUrl":"https://g.example/e","startDate":"2027-03-02","endDate":"2027-03-03"}]}`, response.Body)
@@ -132,7 +128,7 @@ func TestListItemsForwardsTokenAndSince(t *testing.T) {
 func TestListItemsOfEmptyAccountIsAnEmptyArray(t *testing.T) {
 	server := newIntegrationServer(t, api.IntegrationIDReddit, newProviderStub(http.StatusOK, `{"data":{"children":[]}}`))
 
-	assert.JSONEq(t, `{"items":[],"isTruncated":false}`, server.get("/integrations/reddit/items", bearer("access")).Body)
+	assert.JSONEq(t, `{"items":[],"isTruncated":false}`, server.get("/integrations/reddit/items", withBearerToken("access")).Body)
 }
 
 func TestListItemsReportsProviderFailure(t *testing.T) {
@@ -145,7 +141,7 @@ func TestListItemsReportsProviderFailure(t *testing.T) {
 		t.Run(string(expected), func(t *testing.T) {
 			server := newIntegrationServer(t, api.IntegrationIDReddit, newProviderStub(status, ""))
 
-			requireErrorCode(t, server.get("/integrations/reddit/items", bearer("access")), expected)
+			requireErrorCode(t, server.get("/integrations/reddit/items", withBearerToken("access")), expected)
 		})
 	}
 }
@@ -154,7 +150,7 @@ func TestProviderFailureLeaksNoTokenOrItem(t *testing.T) {
 	provider := newProviderStub(http.StatusInternalServerError, `{"error_description":"private-token","title":"private-item"}`)
 	server := newIntegrationServer(t, api.IntegrationIDReddit, provider)
 
-	output := server.get("/integrations/reddit/items", bearer("private-token")).Body +
+	output := server.get("/integrations/reddit/items", withBearerToken("private-token")).Body +
 		server.post("/integrations/reddit/token", `{"code":"private-code"}`).Body +
 		server.post("/integrations/reddit/refresh", `{"refreshToken":"private-token"}`).Body
 

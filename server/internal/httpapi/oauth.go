@@ -25,9 +25,9 @@ type callbackPage struct {
 	AppURL       template.URL
 }
 
-// GetOauthCallback serves GET /oauth/{id}/callback. The page needs a tap, since
-// Chrome blocks a redirect into an app without a user gesture.
-func (h *IntegrationHandlers) GetOauthCallback(_ context.Context, request api.GetOauthCallbackRequestObject) (api.GetOauthCallbackResponseObject, error) {
+// GetOauthCallback renders a page that needs a tap, since Chrome blocks a redirect into an app
+// without a user gesture.
+func (h *handlers) GetOauthCallback(_ context.Context, request api.GetOauthCallbackRequestObject) (api.GetOauthCallbackResponseObject, error) {
 	client, err := h.findClient(request.ID)
 	if err != nil {
 		return nil, err
@@ -59,8 +59,7 @@ func selectCallbackParameters(parameters api.GetOauthCallbackParams) url.Values 
 	return query
 }
 
-// GetAssetLinks serves GET /.well-known/assetlinks.json.
-func (h *IntegrationHandlers) GetAssetLinks(context.Context, api.GetAssetLinksRequestObject) (api.GetAssetLinksResponseObject, error) {
+func (h *handlers) GetAssetLinks(context.Context, api.GetAssetLinksRequestObject) (api.GetAssetLinksResponseObject, error) {
 	if len(h.certificateFingerprints) == 0 {
 		return api.GetAssetLinks200JSONResponse{}, nil
 	}

@@ -20,7 +20,7 @@ func withOneRequestPerMinute(dependencies *Dependencies) {
 	dependencies.Config.MaintainerRateLimit = 1
 }
 
-func forwardedFor(addresses string) requestOption {
+func withForwardedFor(addresses string) requestOption {
 	return withHeader("X-Forwarded-For", addresses)
 }
 
@@ -42,9 +42,9 @@ func TestEachFeatureHasItsOwnRateLimit(t *testing.T) {
 
 func TestRateLimitIgnoresForwardedHeaderOfAnUntrustedPeer(t *testing.T) {
 	server := newTestServer(t, withEchoUpstream(t), withOneRequestPerMinute)
-	server.get("/suggest?q=a", forwardedFor("203.0.113.1"))
+	server.get("/suggest?q=a", withForwardedFor("203.0.113.1"))
 
-	requireErrorCode(t, server.get("/suggest?q=a", forwardedFor("203.0.113.2")), api.ErrorCodeRateLimited)
+	requireErrorCode(t, server.get("/suggest?q=a", withForwardedFor("203.0.113.2")), api.ErrorCodeRateLimited)
 }
 
 func TestRateLimitIdentifiesClientsBehindATrustedProxy(t *testing.T) {
@@ -60,9 +60,9 @@ func TestRateLimitIdentifiesClientsBehindATrustedProxy(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			server := newTestServer(t, withEchoUpstream(t), withOneRequestPerMinute, withTrustedLoopbackProxy)
-			server.get("/suggest?q=a", forwardedFor(testCase.first))
+			server.get("/suggest?q=a", withForwardedFor(testCase.first))
 
-			require.Equal(t, testCase.expectedStatus, server.get("/suggest?q=a", forwardedFor(testCase.second)).Status)
+			require.Equal(t, testCase.expectedStatus, server.get("/suggest?q=a", withForwardedFor(testCase.second)).Status)
 		})
 	}
 }

@@ -4,8 +4,6 @@ package httpapi
 import (
 	"context"
 	"log/slog"
-	"net/http"
-	"regexp"
 	"runtime/debug"
 	"time"
 
@@ -14,6 +12,7 @@ import (
 
 	"keyhop/server/api"
 	"keyhop/server/internal/config"
+	"keyhop/server/internal/integration"
 	"keyhop/server/internal/storage"
 	"keyhop/server/internal/suggest"
 )
@@ -26,22 +25,22 @@ const (
 	idleTimeout    = 2 * time.Minute
 )
 
-var pathParameterPattern = regexp.MustCompile(`\{(\w+)\}`)
-
 // Dependencies is what the handlers need.
 type Dependencies struct {
 	Config       config.API
 	Logger       *slog.Logger
 	Store        *storage.Store
 	Suggestions  *suggest.Service
-	Integrations *IntegrationHandlers
+	Integrations integration.Config
 }
 
 // handlers implements api.StrictServerInterface.
 type handlers struct {
-	*IntegrationHandlers
-	store       *storage.Store
-	suggestions *suggest.Service
+	logger                  *slog.Logger
+	store                   *storage.Store
+	suggestions             *suggest.Service
+	providerClients         []*integration.Client
+	certificateFingerprints []string
 }
 
 // NewRouter returns the API. It writes no access log, which would hold queries and addresses.
@@ -67,9 +66,11 @@ func NewRouter(dependencies Dependencies) (*fiber.App, error) {
 	}
 
 	api.RegisterHandlers(app, api.NewStrictHandler(&handlers{
-		IntegrationHandlers: dependencies.Integrations,
-		store:               dependencies.Store,
-		suggestions:         dependencies.Suggestions,
+		logger:                  dependencies.Logger,
+		store:                   dependencies.Store,
+		suggestions:             dependencies.Suggestions,
+		providerClients:         integration.NewClients(dependencies.Integrations),
+		certificateFingerprints: dependencies.Integrations.CertificateFingerprints,
 	}, nil))
 
 	// Fiber's shutdown neither waits for nor closes WebSockets.
@@ -80,30 +81,6 @@ func NewRouter(dependencies Dependencies) (*fiber.App, error) {
 	})
 	app.Get("/crash/live", newLiveHandler(liveContext, dependencies.Store, dependencies.Logger))
 	return app, nil
-}
-
-// registerGuards puts rate limiting, authentication and validation, in that order, before every
-// operation of the OpenAPI file. The generated handlers do none of the three.
-func registerGuards(app *fiber.App, settings config.API) error {
-	spec, err := api.LoadSpec()
-	if err != nil {
-		return err
-	}
-	limiters := newLimiters(settings)
-	for path, pathItem := range spec.Paths.Map() {
-		fiberPath := pathParameterPattern.ReplaceAllString(path, ":$1")
-		for method, operation := range pathItem.Operations() {
-			methods := []string{method}
-			if operation.Responses.Status(http.StatusTooManyRequests) != nil {
-				app.Add(methods, fiberPath, limiters.selectLimiter(path))
-			}
-			if operation.Security != nil {
-				app.Add(methods, fiberPath, newAuthenticator(*operation.Security, settings.MaintainerToken))
-			}
-			app.Add(methods, fiberPath, newValidator(operation))
-		}
-	}
-	return nil
 }
 
 func newPanicRecovery(logger *slog.Logger) fiber.Handler {

@@ -3,10 +3,10 @@ package httpapi
 import (
 	"context"
 	"errors"
-	"fmt"
 	"strings"
 
 	"keyhop/server/api"
+	"keyhop/server/internal/httpclient"
 	"keyhop/server/internal/suggest"
 )
 
@@ -17,11 +17,11 @@ func (h *handlers) GetSuggestions(ctx context.Context, request api.GetSuggestion
 		LanguageTag: strings.Clone(getValueOr(request.Params.Language, "en")),
 		IsVideo:     getValueOr(request.Params.Kind, api.SuggestionKindWeb) == api.SuggestionKindVideo,
 	})
-	if errors.Is(err, suggest.ErrTimeout) {
-		return nil, newError(api.ErrorCodeProviderTimeout, err.Error())
+	if errors.Is(err, httpclient.ErrTimeout) {
+		return nil, newError(api.ErrorCodeProviderTimeout, "suggestion upstream timed out")
 	}
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", newError(api.ErrorCodeProviderError, "suggestion upstream failed"), err)
+		return nil, newErrorWithCause(api.ErrorCodeProviderError, "suggestion upstream failed", err)
 	}
 	return api.GetSuggestions200JSONResponse{Suggestions: suggestions}, nil
 }

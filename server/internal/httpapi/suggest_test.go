@@ -69,7 +69,7 @@ func TestSuggestForwardsNoHeaderOfTheDevice(t *testing.T) {
 	}))
 
 	server.get("/suggest?q=lofi", withHeader("User-Agent", "Pixel 8"), withHeader("Cookie", "id=1"),
-		withHeader("X-Forwarded-For", "203.0.113.7"), withHeader("Accept-Language", "de"), bearer("secret"))
+		withHeader("X-Forwarded-For", "203.0.113.7"), withHeader("Accept-Language", "de"), withBearerToken("secret"))
 
 	require.Equal(t, http.Header{"User-Agent": {"Keyhop-Server"}, "Accept-Encoding": {"gzip"}}, <-upstreamHeaders)
 }
@@ -90,6 +90,8 @@ func TestSuggestRejectsInvalidParametersWithoutRepeatingThem(t *testing.T) {
 		"":                                 "parameter q is invalid: it is required",
 		"q=":                               "parameter q",
 		"q=" + strings.Repeat("bella", 41): "parameter q is invalid: maximum string length is 200",
+		"q=bella%FF":                       "parameter q is invalid: value must be UTF-8",
+		"q=bella%00":                       "parameter q is invalid: value must be UTF-8",
 		"q=a&kind=bella":                   "parameter kind is invalid",
 		"q=a&language=en%26bella":          "parameter language is invalid",
 		"q=bella&q=bella":                  "malformed",
@@ -123,7 +125,7 @@ func TestSuggestLogsUpstreamFailuresWithoutQueryOrClientAddress(t *testing.T) {
 		t.Run(expectedLog, func(t *testing.T) {
 			server := newTestServer(t, withSuggestUpstream(t, time.Minute, handler), withTrustedLoopbackProxy)
 
-			response := server.get("/suggest?q=bella", forwardedFor("203.0.113.7"))
+			response := server.get("/suggest?q=bella", withForwardedFor("203.0.113.7"))
 
 			requireErrorCode(t, response, api.ErrorCodeProviderError)
 			require.Contains(t, server.logs.String(), expectedLog)

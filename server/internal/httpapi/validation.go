@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"strconv"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gofiber/fiber/v3"
@@ -45,6 +46,9 @@ func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 	default:
 		return nil
 	}
+	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+		return errors.New("value must be UTF-8 without U+0000")
+	}
 
 	schema := parameter.Schema.Value
 	if !schema.Type.Is(openapi3.TypeInteger) {
@@ -58,9 +62,13 @@ func validateParameter(c fiber.Ctx, parameter *openapi3.Parameter) error {
 }
 
 func validateBody(c fiber.Ctx, body *openapi3.RequestBody) error {
+	// The handler would read the decoded body, which is not the one validated here.
+	if c.HasHeader(fiber.HeaderContentEncoding) {
+		return errors.New("it must have no Content-Encoding")
+	}
 	var value any
-	if !c.Is("json") || json.Unmarshal(c.BodyRaw(), &value) != nil {
-		return errors.New("it must be valid JSON with the content type application/json")
+	if !c.Is("json") || !utf8.Valid(c.BodyRaw()) || json.Unmarshal(c.BodyRaw(), &value) != nil {
+		return errors.New("it must be valid JSON in UTF-8, with the content type application/json")
 	}
 	return body.Content.Get(fiber.MIMEApplicationJSON).Schema.Value.VisitJSON(value)
 }

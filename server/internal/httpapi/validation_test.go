@@ -33,7 +33,7 @@ func TestIntegerParametersAreValidated(t *testing.T) {
 	server := newTestServer(t, withMaintainerToken)
 
 	for _, queryString := range []string{"limit=0", "limit=201", "limit=", "limit=1.5", "offset=-1", "offset=99999999999999999999"} {
-		requireErrorCode(t, server.get("/crash/groups?"+queryString, bearer(testMaintainerToken)), api.ErrorCodeInvalidRequest)
+		requireErrorCode(t, server.get("/crash/groups?"+queryString, withBearerToken(testMaintainerToken)), api.ErrorCodeInvalidRequest)
 	}
 }
 

@@ -25,27 +25,27 @@ type payload interface {
 	isComplete() bool
 }
 
-// get decodes the response at path into result. It omits empty query values,
+// getJSON decodes the response at path into result. It omits empty query values,
 // such as the first page's cursor. Adapters pass a constant path and never a
 // URL from a response, so paging cannot leave the provider's host.
-func (c *apiClient) get(ctx context.Context, path string, query url.Values, result payload) error {
+func (c *apiClient) getJSON(ctx context.Context, path string, query url.Values, result payload) error {
 	operation := "GET " + path
 	maps.DeleteFunc(query, func(name string, _ []string) bool { return query.Get(name) == "" })
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, c.baseURL+path+"?"+query.Encode(), http.NoBody)
 	if err != nil {
-		return newTransportError(ctx, operation, err)
+		return newTransportError(operation, err)
 	}
 	request.Header.Set("Authorization", "Bearer "+c.accessToken)
 	request.Header.Set("Accept", "application/json")
 
 	response, err := c.http.Do(request)
 	if err != nil {
-		return newTransportError(ctx, operation, err)
+		return newTransportError(operation, err)
 	}
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)
 	if err != nil {
-		return newTransportError(ctx, operation, err)
+		return newTransportError(operation, err)
 	}
 	isSuccess := response.StatusCode == http.StatusOK
 	if isSuccess && json.Unmarshal(body, result) == nil && result.isComplete() {

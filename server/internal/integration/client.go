@@ -10,6 +10,7 @@ import (
 	"golang.org/x/oauth2"
 
 	"keyhop/server/api"
+	"keyhop/server/internal/httpclient"
 )
 
 // Both end before the app's 15 s timeout, so that the app receives the cause.
@@ -17,6 +18,9 @@ const (
 	itemsTimeout = 13 * time.Second
 	tokenTimeout = 10 * time.Second
 )
+
+// maxResponseBytes leaves room for a page of Spotify albums, which embeds every track.
+const maxResponseBytes = 16 << 20
 
 // Client calls one configured provider. Every error that it returns wraps an *Error.
 type Client struct {
@@ -29,17 +33,13 @@ type Client struct {
 
 // NewClients returns a client for each provider that has credentials, in registry order.
 func NewClients(config Config) []*Client {
-	transport := newProviderTransport(config.UserAgent)
+	httpClient := httpclient.New(config.UserAgent, maxResponseBytes)
 	var clients []*Client
 	for _, provider := range providers {
-		descriptor := provider.describe()
+		descriptor := provider.getDescriptor()
 		settings, isConfigured := config.providers[descriptor.id]
 		if !isConfigured {
 			continue
-		}
-		tokenTransport := transport
-		if normalizer, ok := provider.(tokenResponseNormalizer); ok {
-			tokenTransport = normalizingTransport{base: transport, normalizer: normalizer}
 		}
 		clients = append(clients, &Client{
 			provider: provider,
@@ -54,8 +54,8 @@ func NewClients(config Config) []*Client {
 				},
 			},
 			apiURL:    settings.APIURL,
-			apiHTTP:   newHTTPClient(transport),
-			tokenHTTP: newHTTPClient(tokenTransport),
+			apiHTTP:   httpClient,
+			tokenHTTP: newTokenHTTPClient(httpClient, provider),
 		})
 	}
 	return clients
@@ -63,12 +63,12 @@ func NewClients(config Config) []*Client {
 
 // ID returns the provider's identifier.
 func (c *Client) ID() api.IntegrationID {
-	return c.provider.describe().id
+	return c.provider.getDescriptor().id
 }
 
 // DescribeAuthorization returns what the app needs to start the authorization. It holds no secret.
 func (c *Client) DescribeAuthorization() api.ProviderAuthorization {
-	descriptor := c.provider.describe()
+	descriptor := c.provider.getDescriptor()
 	authorization := api.ProviderAuthorization{
 		ID:                    descriptor.id,
 		AuthorizationEndpoint: c.oauthConfig.Endpoint.AuthURL,

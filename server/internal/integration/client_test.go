@@ -2,7 +2,6 @@ package integration
 
 import (
 	"context"
-	"fmt"
 	"net/http"
 	"net/http/httptest"
 	"strings"
@@ -18,7 +17,7 @@ import (
 
 func runForEachProvider(t *testing.T, test func(t *testing.T, id api.IntegrationID)) {
 	for _, provider := range providers {
-		id := provider.describe().id
+		id := provider.getDescriptor().id
 		t.Run(string(id), func(t *testing.T) { test(t, id) })
 	}
 }
@@ -119,32 +118,27 @@ func TestUnreachableProviderIsATimeout(t *testing.T) {
 	requireErrorCode(t, api.ErrorCodeProviderTimeout, err)
 }
 
+func TestDroppedConnectionIsATimeout(t *testing.T) {
+	for name, sendsHeader := range map[string]bool{"before the header": false, "within the body": true} {
+		t.Run(name, func(t *testing.T) {
+			client := newTestClient(t, api.IntegrationIDSpotify, http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+				if sendsHeader {
+					_ = http.NewResponseController(writer).Flush()
+				}
+				panic(http.ErrAbortHandler)
+			}))
+
+			_, itemsErr := client.ListItems(t.Context(), testAccessToken, testSince)
+			_, refreshErr := client.RefreshToken(t.Context(), "refresh")
+
+			requireErrorCode(t, api.ErrorCodeProviderTimeout, itemsErr)
+			requireErrorCode(t, api.ErrorCodeProviderTimeout, refreshErr)
+		})
+	}
+}
+
 func TestErrorOmitsFreeTextOfProvider(t *testing.T) {
 	_, err := listItems(t, api.IntegrationIDSlack, respondWith(http.StatusOK, `{"ok":false,"error":"bad token xoxp-1"}`))
 
 	require.EqualError(t, err, "GET /auth.test: provider responded with status 200")
-}
-
-// BenchmarkListItems reads one generated list per provider over loopback, with
-// and without a delay on every response that stands for the vendor's latency.
-func BenchmarkListItems(b *testing.B) {
-	for _, latency := range []time.Duration{0, 200 * time.Millisecond} {
-		for _, provider := range providers {
-			for _, entryCount := range []int{500, 5000} {
-				id := provider.describe().id
-				b.Run(fmt.Sprintf("latency=%s/%s/%d", latency, id, entryCount), func(b *testing.B) {
-					account := newGeneratedAccount(id, entryCount)
-					client := newTestClient(b, id, http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-						time.Sleep(latency)
-						account(writer, request)
-					}))
-					for b.Loop() {
-						snapshot, err := client.ListItems(b.Context(), testAccessToken, testSince)
-						require.NoError(b, err)
-						b.ReportMetric(float64(len(snapshot.Items)), "items")
-					}
-				})
-			}
-		}
-	}
 }

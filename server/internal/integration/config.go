@@ -48,7 +48,7 @@ func LoadConfig(publicURL string) (Config, error) {
 		config.CertificateFingerprints[index] = fingerprint
 	}
 	for _, provider := range providers {
-		descriptor := provider.describe()
+		descriptor := provider.getDescriptor()
 		settings, err := loadProviderConfig(descriptor)
 		if err != nil {
 			return Config{}, err

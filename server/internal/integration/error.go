@@ -1,15 +1,14 @@
 package integration
 
 import (
-	"context"
 	"errors"
 	"fmt"
-	"net"
 	"net/http"
 	"regexp"
 	"slices"
 
 	"keyhop/server/api"
+	"keyhop/server/internal/httpclient"
 )
 
 // Error is a failed provider call. Its text holds no token, URL or response
@@ -20,10 +19,16 @@ type Error struct {
 	cause     string
 	// reason is the vendor's name for the error, if it sent one.
 	reason string
+	// transportError can name the server's own address, so it is for the log alone.
+	transportError error
 }
 
 func (e *Error) Error() string {
 	return e.operation + ": " + e.cause
+}
+
+func (e *Error) Unwrap() error {
+	return e.transportError
 }
 
 // vendorError is an error as a response body reports it. An empty code leaves
@@ -61,16 +66,19 @@ func newMalformedResponseError(operation string) *Error {
 	return &Error{Code: api.ErrorCodeProviderError, operation: operation, cause: "provider response is malformed"}
 }
 
-// newTransportError drops the text of err, which may quote the request URL.
-func newTransportError(ctx context.Context, operation string, err error) *Error {
-	if errors.Is(ctx.Err(), context.DeadlineExceeded) || errors.Is(err, context.DeadlineExceeded) {
-		return &Error{Code: api.ErrorCodeProviderTimeout, operation: operation, cause: "provider did not respond in time"}
+// newTransportError reports a failed connection like a slow provider: after either, the app keeps
+// its status.
+func newTransportError(operation string, err error) *Error {
+	result := &Error{Code: api.ErrorCodeProviderTimeout, operation: operation, transportError: httpclient.RedactError(err)}
+	switch {
+	case errors.Is(result, httpclient.ErrBodyTooLarge):
+		result.Code, result.cause = api.ErrorCodeProviderError, "provider response is too large"
+	case errors.Is(result, httpclient.ErrTimeout):
+		result.cause = "provider did not respond in time"
+	default:
+		result.cause = "provider is unreachable"
 	}
-	// The app treats an unreachable provider like a slow one: it keeps its status.
-	if _, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError {
-		return &Error{Code: api.ErrorCodeProviderTimeout, operation: operation, cause: "provider is unreachable"}
-	}
-	return newMalformedResponseError(operation)
+	return result
 }
 
 // hasReason reports whether err is an Error that the vendor named one of reasons.

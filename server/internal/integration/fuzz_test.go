@@ -22,7 +22,7 @@ func (t handlerTransport) RoundTrip(request *http.Request) (*http.Response, erro
 // FuzzListItems answers every request of every adapter with the same body.
 func FuzzListItems(f *testing.F) {
 	for _, provider := range providers {
-		list := generatedLists[provider.describe().id]
+		list := generatedLists[provider.getDescriptor().id]
 		f.Add(fmt.Sprintf(list.pageFormat, formatEntries(list.entryFormat, 0, 2), "", 2))
 	}
 	f.Add(`{"items":[{"id":"1","name":"A","album":{"id":"2","name":"B"}}],"limit":1,"total":2,"next":"n","artists":{"items":[null]}}`)
@@ -31,8 +31,8 @@ func FuzzListItems(f *testing.F) {
 
 	f.Fuzz(func(t *testing.T, body string) {
 		for _, provider := range providers {
-			client := newClientForURL(provider.describe().id, "https://provider.invalid")
-			client.apiHTTP = newHTTPClient(handlerTransport{respondWith(http.StatusOK, body)})
+			client := newClientForURL(provider.getDescriptor().id, "https://provider.invalid")
+			client.apiHTTP.Transport = handlerTransport{respondWith(http.StatusOK, body)}
 
 			snapshot, err := client.ListItems(t.Context(), testAccessToken, testSince)
 			if err != nil {
@@ -60,12 +60,9 @@ func FuzzRefreshToken(f *testing.F) {
 	f.Add(`{"error":400}`)
 
 	f.Fuzz(func(t *testing.T, body string) {
-		for _, provider := range []interface {
-			provider
-			tokenResponseNormalizer
-		}{slack{}, reddit{}} {
-			client := newClientForURL(provider.describe().id, "https://provider.invalid")
-			client.tokenHTTP = newHTTPClient(normalizingTransport{handlerTransport{respondWith(http.StatusOK, body)}, provider})
+		for _, provider := range providers {
+			client := newClientForURL(provider.getDescriptor().id, "https://provider.invalid")
+			client.tokenHTTP.Transport = tokenTransport{handlerTransport{respondWith(http.StatusOK, body)}, provider}
 
 			token, err := client.RefreshToken(t.Context(), "refresh")
 			if err != nil {

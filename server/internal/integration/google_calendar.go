@@ -18,7 +18,7 @@ const (
 
 type googleCalendar struct{ google }
 
-func (googleCalendar) describe() descriptor {
+func (googleCalendar) getDescriptor() descriptor {
 	return newGoogleDescriptor(api.IntegrationIDGoogleCalendar, "https://www.googleapis.com/calendar/v3", "calendar.events.readonly")
 }
 
@@ -36,7 +36,7 @@ func (googleCalendar) listCollections(_ context.Context, client *apiClient, sinc
 			"pageToken":    {cursor},
 		}
 		var response googleList[calendarEvent]
-		if err := client.get(ctx, "/calendars/primary/events", query, &response); err != nil {
+		if err := client.getJSON(ctx, "/calendars/primary/events", query, &response); err != nil {
 			return page{}, err
 		}
 		return response.toPage(calendarEvent.toItem), nil

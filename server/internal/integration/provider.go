@@ -22,7 +22,7 @@ var providers = []provider{
 
 // provider is what differs from one vendor to the next.
 type provider interface {
-	describe() descriptor
+	getDescriptor() descriptor
 	// listCollections returns the account's lists, the most useful first:
 	// truncation cuts from the end. since bounds items that have a time.
 	listCollections(ctx context.Context, client *apiClient, since time.Time) ([]collection, error)

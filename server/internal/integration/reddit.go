@@ -16,7 +16,7 @@ import (
 
 type reddit struct{}
 
-func (reddit) describe() descriptor {
+func (reddit) getDescriptor() descriptor {
 	return descriptor{
 		id: api.IntegrationIDReddit,
 		endpoint: oauth2.Endpoint{
@@ -50,7 +50,7 @@ func (reddit) listCollections(_ context.Context, client *apiClient, _ time.Time)
 		var response redditListing
 		// Without raw_json, Reddit escapes &, < and > as HTML.
 		query := url.Values{"limit": {"100"}, "raw_json": {"1"}, "after": {cursor}}
-		if err := client.get(ctx, "/subreddits/mine/subscriber", query, &response); err != nil {
+		if err := client.getJSON(ctx, "/subreddits/mine/subscriber", query, &response); err != nil {
 			return page{}, err
 		}
 		result := page{nextCursors: []string{response.Data.After}}

@@ -16,28 +16,29 @@ const slackPageSize = "999"
 
 // slackErrorCodes classifies the errors that Slack sends with status 200.
 var slackErrorCodes = map[string]api.ErrorCode{
-	"not_authed":               api.ErrorCodeTokenRejected,
-	"invalid_auth":             api.ErrorCodeTokenRejected,
-	"token_revoked":            api.ErrorCodeTokenRejected,
-	"token_expired":            api.ErrorCodeTokenRejected,
-	"account_inactive":         api.ErrorCodeTokenRejected,
-	"missing_scope":            api.ErrorCodeTokenRejected,
-	"invalid_refresh_token":    api.ErrorCodeTokenRejected,
-	"invalid_code":             api.ErrorCodeTokenRejected,
-	"code_already_used":        api.ErrorCodeTokenRejected,
-	"access_denied":            api.ErrorCodeAccessDenied,
-	"accesslimited":            api.ErrorCodeAccessDenied,
-	"ekm_access_denied":        api.ErrorCodeAccessDenied,
-	"enterprise_is_restricted": api.ErrorCodeAccessDenied,
-	"no_permission":            api.ErrorCodeAccessDenied,
-	"team_access_not_granted":  api.ErrorCodeAccessDenied,
-	"ratelimited":              api.ErrorCodeRateLimited,
+	"not_authed":                api.ErrorCodeTokenRejected,
+	"invalid_auth":              api.ErrorCodeTokenRejected,
+	"token_revoked":             api.ErrorCodeTokenRejected,
+	"token_expired":             api.ErrorCodeTokenRejected,
+	"account_inactive":          api.ErrorCodeTokenRejected,
+	"missing_scope":             api.ErrorCodeTokenRejected,
+	"invalid_refresh_token":     api.ErrorCodeTokenRejected,
+	"invalid_code":              api.ErrorCodeTokenRejected,
+	"code_already_used":         api.ErrorCodeTokenRejected,
+	"access_denied":             api.ErrorCodeAccessDenied,
+	"accesslimited":             api.ErrorCodeAccessDenied,
+	"ekm_access_denied":         api.ErrorCodeAccessDenied,
+	"enterprise_is_restricted":  api.ErrorCodeAccessDenied,
+	"no_permission":             api.ErrorCodeAccessDenied,
+	"team_access_not_granted":   api.ErrorCodeAccessDenied,
+	"two_factor_setup_required": api.ErrorCodeAccessDenied,
+	"ratelimited":               api.ErrorCodeRateLimited,
 }
 
 type slack struct{}
 
-// describe leaves PKCE off: enabling it makes a Slack app a public client for good.
-func (slack) describe() descriptor {
+// getDescriptor leaves PKCE off: enabling it makes a Slack app a public client for good.
+func (slack) getDescriptor() descriptor {
 	return descriptor{
 		id:        api.IntegrationIDSlack,
 		endpoint:  endpoints.Slack,
@@ -73,7 +74,7 @@ func (slack) normalizeTokenResponse(body []byte) []byte {
 
 func (slack) listCollections(ctx context.Context, client *apiClient, _ time.Time) ([]collection, error) {
 	var workspace slackWorkspace
-	if err := client.get(ctx, "/auth.test", nil, &workspace); err != nil {
+	if err := client.getJSON(ctx, "/auth.test", nil, &workspace); err != nil {
 		return nil, err
 	}
 	return []collection{
@@ -124,7 +125,7 @@ func (c *slackConversations) isComplete() bool {
 func fetchSlackConversations(ctx context.Context, client *apiClient, types, cursor string) (slackConversations, error) {
 	var response slackConversations
 	query := url.Values{"types": {types}, "exclude_archived": {"true"}, "limit": {slackPageSize}, "cursor": {cursor}}
-	err := client.get(ctx, "/users.conversations", query, &response)
+	err := client.getJSON(ctx, "/users.conversations", query, &response)
 	return response, err
 }
 

@@ -109,7 +109,7 @@ func (d *slackDirectory) findUnlisted(userIDs []string) []string {
 
 func (d *slackDirectory) readListPage(ctx context.Context) error {
 	var response slackUserList
-	if err := d.client.get(ctx, "/users.list", url.Values{"limit": {slackPageSize}, "cursor": {d.listCursor}}, &response); err != nil {
+	if err := d.client.getJSON(ctx, "/users.list", url.Values{"limit": {slackPageSize}, "cursor": {d.listCursor}}, &response); err != nil {
 		return err
 	}
 	for _, user := range response.Members {
@@ -126,7 +126,7 @@ func (d *slackDirectory) readListPage(ctx context.Context) error {
 // lookUpUser returns the zero user for one that the account may not see.
 func (d *slackDirectory) lookUpUser(ctx context.Context, userID string) (slackUser, error) {
 	var response slackUserInfo
-	err := d.client.get(ctx, "/users.info", url.Values{"user": {userID}}, &response)
+	err := d.client.getJSON(ctx, "/users.info", url.Values{"user": {userID}}, &response)
 	if hasReason(err, "user_not_found", "user_not_visible") {
 		return slackUser{}, nil
 	}

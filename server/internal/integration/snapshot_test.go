@@ -18,7 +18,7 @@ func newEndlessCollection(latency time.Duration) collection {
 	return func(ctx context.Context, cursor string) (page, error) {
 		select {
 		case <-ctx.Done():
-			return page{}, newTransportError(ctx, "GET /list", ctx.Err())
+			return page{}, newTransportError("GET /list", ctx.Err())
 		case <-time.After(latency):
 		}
 		start, _ := strconv.Atoi(cursor)

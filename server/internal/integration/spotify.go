@@ -17,7 +17,7 @@ const spotifyPageSize = "50"
 
 type spotify struct{}
 
-func (spotify) describe() descriptor {
+func (spotify) getDescriptor() descriptor {
 	return descriptor{
 		id:        api.IntegrationIDSpotify,
 		endpoint:  endpoints.Spotify,
@@ -95,7 +95,7 @@ func (p *spotifyPage[Entry]) isComplete() bool {
 func newSpotifyOffsetCollection[Entry any](client *apiClient, path string, toItem func(Entry) api.IntegrationItem) collection {
 	return func(ctx context.Context, cursor string) (page, error) {
 		var response spotifyPage[Entry]
-		if err := client.get(ctx, path, url.Values{"limit": {spotifyPageSize}, "offset": {cursor}}, &response); err != nil {
+		if err := client.getJSON(ctx, path, url.Values{"limit": {spotifyPageSize}, "offset": {cursor}}, &response); err != nil {
 			return page{}, err
 		}
 		var result page
@@ -124,7 +124,7 @@ func newSpotifyArtistCollection(client *apiClient) collection {
 	return func(ctx context.Context, cursor string) (page, error) {
 		var response spotifyFollowing
 		query := url.Values{"type": {"artist"}, "limit": {spotifyPageSize}, "after": {cursor}}
-		if err := client.get(ctx, "/me/following", query, &response); err != nil {
+		if err := client.getJSON(ctx, "/me/following", query, &response); err != nil {
 			return page{}, err
 		}
 		var result page

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"net/http"
+	"net/url"
 
 	"golang.org/x/oauth2"
 
@@ -38,8 +39,11 @@ func (c *Client) requestToken(ctx context.Context, operation string, request fun
 		code := cmp.Or(c.provider.parseError(refusal.Body).code, classifyTokenRefusal(refusal))
 		return api.Token{}, newResponseError(operation, refusal.Response.StatusCode, code, refusal.ErrorCode)
 	}
+	if _, isTransportError := errors.AsType[*url.Error](err); isTransportError {
+		return api.Token{}, newTransportError(operation, err)
+	}
 	if err != nil {
-		return api.Token{}, newTransportError(ctx, operation, err)
+		return api.Token{}, newMalformedResponseError(operation)
 	}
 	result := api.Token{AccessToken: token.AccessToken, RefreshToken: token.RefreshToken}
 	if !token.Expiry.IsZero() {

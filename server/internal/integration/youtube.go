@@ -14,7 +14,7 @@ const youtubeListCutoff = 1000
 
 type youtube struct{ google }
 
-func (youtube) describe() descriptor {
+func (youtube) getDescriptor() descriptor {
 	return newGoogleDescriptor(api.IntegrationIDYoutube, "https://youtube.googleapis.com/youtube/v3", "youtube.readonly")
 }
 
@@ -38,7 +38,7 @@ func newYoutubeCollection(client *apiClient, path, order string, toItem func(you
 	return func(ctx context.Context, cursor string) (page, error) {
 		var response googleList[youtubeResource]
 		query := url.Values{"part": {"snippet"}, "mine": {"true"}, "maxResults": {"50"}, "order": {order}, "pageToken": {cursor}}
-		err := client.get(ctx, path, query, &response)
+		err := client.getJSON(ctx, path, query, &response)
 		if cursor == "" && hasReason(err, "channelNotFound", "subscriberNotFound") {
 			// The account has no channel, and so no entries.
 			return page{}, nil

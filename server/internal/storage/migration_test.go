@@ -37,9 +37,9 @@ func TestMigrationIsRetriedUntilTheDatabaseIsUp(t *testing.T) {
 	database.RefuseConnections()
 	store := database.OpenStore()
 	store.MigrateOrRetry(t.Context(), slog.New(slog.DiscardHandler), 10*time.Millisecond)
-	require.False(t, store.IsAvailable(t.Context()))
+	require.Error(t, store.CheckHealth(t.Context()))
 
 	database.AcceptConnections()
 
-	require.Eventually(t, func() bool { return store.IsAvailable(t.Context()) }, time.Minute, 10*time.Millisecond)
+	require.Eventually(t, func() bool { return store.CheckHealth(t.Context()) == nil }, time.Minute, 10*time.Millisecond)
 }

@@ -62,7 +62,10 @@ func (store *Store) Close() error {
 	return store.pool.Close()
 }
 
-// IsAvailable reports whether the database responds and has the current schema.
-func (store *Store) IsAvailable(ctx context.Context) bool {
-	return store.isMigrated.Load() && store.pool.PingContext(ctx) == nil
+// CheckHealth returns an error unless the database responds and has the current schema.
+func (store *Store) CheckHealth(ctx context.Context) error {
+	if !store.isMigrated.Load() {
+		return errors.New("migrations have not been applied")
+	}
+	return store.pool.PingContext(ctx)
 }

@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"golang.org/x/sync/singleflight"
+
+	"keyhop/server/internal/httpclient"
 )
 
 // DefaultTimeout ends an upstream call before the app gives up, at 4 s.
@@ -38,11 +40,9 @@ type Service struct {
 
 // NewService returns a Service with an empty cache.
 func NewService(options Options) *Service {
-	return &Service{
-		options: options,
-		client:  newUpstreamClient(options.Timeout),
-		cache:   newCache(),
-	}
+	client := httpclient.New(userAgent, maxBodyBytes)
+	client.Timeout = options.Timeout
+	return &Service{options: options, client: client, cache: newCache()}
 }
 
 // GetSuggestions returns the suggestions for query, which the caller must not modify.

@@ -21,7 +21,7 @@ const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=di
 
 // Database is an empty database on the server at DATABASE_URL, dropped when the test ends.
 type Database struct {
-	URL       string
+	url       string
 	name      string
 	serverURL string
 	tb        testing.TB
@@ -38,7 +38,11 @@ func CreateDatabase(tb testing.TB) *Database {
 	databaseURL, err := url.Parse(database.serverURL)
 	require.NoError(tb, err, "DATABASE_URL must be a URL")
 	databaseURL.Path = database.name
-	database.URL = databaseURL.String()
+	// A busy machine can exceed the store's default connect timeout.
+	query := databaseURL.Query()
+	query.Set("connect_timeout", "60")
+	databaseURL.RawQuery = query.Encode()
+	database.url = databaseURL.String()
 
 	database.executeOnServer("CREATE DATABASE " + database.name)
 	tb.Cleanup(func() { database.executeOnServer("DROP DATABASE " + database.name + " WITH (FORCE)") })
@@ -48,7 +52,7 @@ func CreateDatabase(tb testing.TB) *Database {
 // OpenStore returns a Store on the database, without migrating it.
 func (database *Database) OpenStore() *storage.Store {
 	database.tb.Helper()
-	store, err := storage.Open(database.URL)
+	store, err := storage.Open(database.url)
 	require.NoError(database.tb, err)
 	database.tb.Cleanup(func() { require.NoError(database.tb, store.Close()) })
 	return store
@@ -79,7 +83,7 @@ func (database *Database) AcceptConnections() {
 // Execute runs an SQL statement in the database.
 func (database *Database) Execute(statement string) {
 	database.tb.Helper()
-	executeStatement(database.tb, database.URL, statement)
+	executeStatement(database.tb, database.url, statement)
 }
 
 func (database *Database) executeOnServer(statement string) {

@@ -96,7 +96,7 @@ func withHeader(name, value string) requestOption {
 	return func(request *http.Request) { request.Header.Set(name, value) }
 }
 
-func bearer(token string) requestOption {
+func withBearerToken(token string) requestOption {
 	return withHeader("Authorization", "Bearer "+token)
 }
 
