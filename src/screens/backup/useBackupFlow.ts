@@ -10,7 +10,7 @@ import {
 } from '../../store/backup/restore-backup';
 import { useAppDispatch } from '../../store/hooks';
 
-export interface Notice {
+interface Notice {
   isSuccess: boolean;
   title: string;
   message: string;
