@@ -5,10 +5,12 @@ import (
 	"context"
 	"log/slog"
 	"runtime/debug"
+	"slices"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/recover"
+	"github.com/valyala/fasthttp"
 
 	"keyhop/server/api"
 	"keyhop/server/internal/config"
@@ -60,6 +62,7 @@ func NewRouter(dependencies Dependencies) (*fiber.App, error) {
 		ProxyHeader:             fiber.HeaderXForwardedFor,
 		EnableIPValidation:      true,
 	})
+	handleUnknownMethods(app.Server())
 	app.Use(newPanicRecovery(dependencies.Logger), setPrivacyHeaders)
 	if err := registerGuards(app, dependencies.Config); err != nil {
 		return nil, err
@@ -81,6 +84,18 @@ func NewRouter(dependencies Dependencies) (*fiber.App, error) {
 	})
 	app.Get("/crash/live", newLiveHandler(liveContext, dependencies.Store, dependencies.Logger))
 	return app, nil
+}
+
+// handleUnknownMethods gives a nonstandard method the error shape by routing it as TRACE, which no
+// operation has. Fiber would answer it in plain text, before any middleware.
+func handleUnknownMethods(server *fasthttp.Server) {
+	handleRequest := server.Handler
+	server.Handler = func(request *fasthttp.RequestCtx) {
+		if !slices.Contains(fiber.DefaultMethods, string(request.Method())) {
+			request.Request.Header.SetMethod(fiber.MethodTrace)
+		}
+		handleRequest(request)
+	}
 }
 
 func newPanicRecovery(logger *slog.Logger) fiber.Handler {

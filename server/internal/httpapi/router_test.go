@@ -13,6 +13,7 @@ func TestUnknownOperationHasTheErrorShape(t *testing.T) {
 
 	requireErrorCode(t, server.get("/unknown"), api.ErrorCodeNotFound)
 	requireErrorCode(t, server.post("/suggest", "{}"), api.ErrorCodeNotFound)
+	requireErrorCode(t, server.sendRawRequest("PURGE /suggest?q=a HTTP/1.1\r\nHost: keyhop\r\n\r\n"), api.ErrorCodeNotFound)
 }
 
 func TestResponsesAreNotCacheable(t *testing.T) {
