@@ -5,8 +5,8 @@ export const appSearch = {
   scopeTag: 'Search in app',
   scopeHint: 'Type what to look for',
   suggestions: {
-    search: 'Search for {{suggestion}}',
-    fill: 'Put {{suggestion}} in the search field',
+    search: 'Search for {{query}}',
+    fill: 'Put {{query}} in the search field',
     offer: 'Turn on suggestions',
     decline: 'No suggestions',
     consentTitle: 'Show web suggestions?',

@@ -1,5 +1,5 @@
 import React, { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SearchProvider } from '../../../app-search/provider';
 import { parseScope } from '../../../app-search/query-scope';
 import { SearchField } from '../../../components/SearchField';
@@ -22,6 +22,8 @@ import { SuggestionRow } from './SuggestionRow';
 
 /** Below this height, in dp, the names in the app row would cost a result. */
 const COMPACT_MAX_HEIGHT = 420;
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
 interface SearchPanelProps {
   isOverlay: boolean;
@@ -65,11 +67,14 @@ export function SearchPanel({
     [host, isOverlay, setText],
   );
 
-  function handleFill(newText: string): void {
-    setText(newText);
-    inputRef.current?.focus();
-    host.showKeyboard();
-  }
+  const handleFill = useCallback(
+    (newText: string) => {
+      setText(newText);
+      inputRef.current?.focus();
+      host.showKeyboard();
+    },
+    [host, inputRef, setText],
+  );
 
   const handleSelectProvider = useCallback(
     (provider: SearchProvider) => {
@@ -87,28 +92,24 @@ export function SearchPanel({
   });
   const submitText = useSubmit(text, listRows, runLaunch);
 
-  function renderQueryContent(): React.JSX.Element {
-    const rows = listRows(text);
-    const scope = parseScope(text, providers);
-    return (
-      <>
-        <SuggestionRow
-          query={scope?.query ?? text.trim()}
-          scope={scope}
-          isEdited={isEdited}
-          isInputBelow={isReversed}
-          runLaunch={runLaunch}
-          onFill={handleFill}
+  const hasQuery = text.trim() !== '';
+  const scope = parseScope(text, providers);
+
+  function renderContent(): React.JSX.Element {
+    if (!hasQuery) {
+      return (
+        <StartView
+          isOverlay={isOverlay}
+          isReversed={isReversed}
+          createRow={shortcut => createRow(shortcut, '')}
         />
-        <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
-          {rows.length > 0 ? (
-            <ResultList query={text} rows={rows} isReversed={isReversed} />
-          ) : (
-            <NoResults isReversed={isReversed} />
-          )}
-          <AppRow isCompact={isCompact} onSelect={handleSelectProvider} />
-        </View>
-      </>
+      );
+    }
+    const rows = listRows(text);
+    return rows.length > 0 ? (
+      <ResultList query={text} rows={rows} isReversed={isReversed} />
+    ) : (
+      <NoResults isReversed={isReversed} />
     );
   }
 
@@ -134,15 +135,23 @@ export function SearchPanel({
           onSubmitEditing={event => submitText(event.nativeEvent.text)}
         />
       </View>
-      {text.trim() === '' ? (
-        <StartView
-          isOverlay={isOverlay}
-          isReversed={isReversed}
-          createRow={shortcut => createRow(shortcut, '')}
+      {hasQuery && (
+        <SuggestionRow
+          query={scope?.query ?? text.trim()}
+          scopedProvider={scope?.provider}
+          isEdited={isEdited}
+          isInputBelow={isReversed}
+          runLaunch={runLaunch}
+          onFill={handleFill}
         />
-      ) : (
-        renderQueryContent()
       )}
+      <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
+        {renderContent()}
+        {/* Hidden rather than unmounted, so that the first keystroke does not build it. */}
+        <View style={!hasQuery && styles.hidden}>
+          <AppRow isCompact={isCompact} onSelect={handleSelectProvider} />
+        </View>
+      </View>
       {sheetShortcut && (
         <ShortcutSheet
           shortcut={sheetShortcut}

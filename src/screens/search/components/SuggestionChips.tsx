@@ -1,8 +1,9 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import Search from 'lucide-react-native/icons/search';
-import React from 'react';
-import { formatScope, type QueryScope } from '../../../app-search/query-scope';
+import React, { memo } from 'react';
+import type { SearchProvider } from '../../../app-search/provider';
+import { formatScope } from '../../../app-search/query-scope';
 import { ChipRow } from '../../../components/Chip';
 import { t } from '../../../i18n';
 import { selectDefaultProvider } from '../../../store/app-search/provider-selectors';
@@ -15,44 +16,62 @@ import { SplitChip } from './SplitChip';
 export interface SuggestionChipsProps {
   /** The typed text without a scope's keyword. */
   query: string;
-  scope: QueryScope | undefined;
+  scopedProvider: SearchProvider | undefined;
   isInputBelow: boolean;
   runLaunch: RunLaunch;
   onFill: (text: string) => void;
 }
 
-/** Sends `query` to the suggestion service for as long as it is mounted. */
-export function SuggestionChips({
+interface SuggestionChipProps extends SuggestionChipsProps {
+  provider: SearchProvider;
+}
+
+/** The chip that runs `query`. It does not render again on a keystroke. */
+const SuggestionChip = memo(function SuggestionChipContent({
   query,
-  scope,
+  provider,
+  scopedProvider,
   isInputBelow,
   runLaunch,
   onFill,
-}: SuggestionChipsProps): React.JSX.Element {
+}: SuggestionChipProps): React.JSX.Element {
+  return (
+    <SplitChip
+      icon={Search}
+      label={query}
+      accessibilityLabel={t('appSearch.suggestions.search', { query })}
+      onPress={() => runLaunch(searchInApp(provider, query))}
+      secondaryAction={{
+        icon: isInputBelow ? ArrowDownLeft : ArrowUpLeft,
+        label: t('appSearch.suggestions.fill', { query }),
+        onPress: () =>
+          onFill(scopedProvider ? formatScope({ provider, query }) : query),
+      }}
+    />
+  );
+});
+
+/** Sends `query` to the suggestion service for as long as it is mounted. */
+export function SuggestionChips({
+  query,
+  ...chipProps
+}: SuggestionChipsProps): React.JSX.Element | null {
   const defaultProvider = useAppSelector(selectDefaultProvider);
-  const provider = scope?.provider ?? defaultProvider;
-  const suggestions = useSuggestions(query, provider.category ?? 'web');
+  const provider = chipProps.scopedProvider ?? defaultProvider;
+  const response = useSuggestions(query, provider.category ?? 'web');
+  if (!response) {
+    return null;
+  }
 
   return (
-    // The key scrolls new suggestions back to the start.
-    <ChipRow key={suggestions[0]}>
-      {suggestions.map(suggestion => (
-        <SplitChip
+    // The key scrolls each new response back to the start.
+    <ChipRow key={response.query}>
+      {response.suggestions.map(suggestion => (
+        <SuggestionChip
           key={suggestion}
-          icon={Search}
-          label={suggestion}
-          accessibilityLabel={t('appSearch.suggestions.search', { suggestion })}
-          onPress={() => runLaunch(searchInApp(provider, suggestion))}
-          secondaryAction={{
-            icon: isInputBelow ? ArrowDownLeft : ArrowUpLeft,
-            label: t('appSearch.suggestions.fill', { suggestion }),
-            onPress: () =>
-              onFill(
-                scope
-                  ? formatScope({ provider, query: suggestion })
-                  : suggestion,
-              ),
-          }}
+          query={suggestion}
+          provider={provider}
+          {...chipProps}
         />
       ))}
     </ChipRow>

@@ -3,6 +3,7 @@ import type { SuggestionRequest } from '../../../services/backend';
 import { useServices } from '../../../store/hooks';
 
 const DEBOUNCE_MS = 150;
+const MAX_SUGGESTION_COUNT = 6;
 
 type SuggestionKind = SuggestionRequest['kind'];
 
@@ -18,15 +19,21 @@ function listCurrentSuggestions(
   query: string,
 ): string[] {
   const prefix = query.toLowerCase();
-  return [...new Set(response.suggestions)].filter(
-    suggestion =>
-      suggestion.toLowerCase() !== prefix &&
-      (response.query === query || suggestion.toLowerCase().startsWith(prefix)),
-  );
+  return [...new Set(response.suggestions)]
+    .filter(
+      suggestion =>
+        suggestion.toLowerCase() !== prefix &&
+        (response.query === query ||
+          suggestion.toLowerCase().startsWith(prefix)),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Requests suggestions for `query` once it rests. A failure gives none, and no retry. */
-export function useSuggestions(query: string, kind: SuggestionKind): string[] {
+export function useSuggestions(
+  query: string,
+  kind: SuggestionKind,
+): SuggestionResponse | undefined {
   const { backend, deviceInfo } = useServices();
   const [response, setResponse] = useState<SuggestionResponse>();
 
@@ -47,5 +54,7 @@ export function useSuggestions(query: string, kind: SuggestionKind): string[] {
     };
   }, [backend, deviceInfo, query, kind]);
 
-  return response?.kind === kind ? listCurrentSuggestions(response, query) : [];
+  return response?.kind === kind
+    ? { ...response, suggestions: listCurrentSuggestions(response, query) }
+    : undefined;
 }
