@@ -55,3 +55,15 @@ test('the tab lists 50,000 files with few rows rendered', async ({
   await expect(page.getByRole('heading', { name: 'Files' })).toBeVisible();
   expect(await getRowTitles(page).count()).toBeLessThan(60);
 });
+
+test('scrolling reaches the last source', async ({ page, openApp }) => {
+  await openApp({ parameters: { fileCount: '3', permissions: 'granted' } });
+  await page.getByRole('tab', { name: 'Shortcuts' }).click();
+  await page.getByRole('heading', { name: 'Apps', exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(page.getByRole('heading', { name: 'Files' })).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass({ timeout: 30_000 });
+});

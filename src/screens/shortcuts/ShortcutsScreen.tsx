@@ -13,7 +13,7 @@ import type { SourceId } from '../../model/source';
 import { selectIsIndexing } from '../../store/search/ranking-selectors';
 import { ShortcutList } from './components/ShortcutList';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
-import { useIsNarrow } from './hooks/useIsNarrow';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useShortcutSections } from './hooks/useShortcutSections';
 import { toListEntries } from './shortcut-sections';
 

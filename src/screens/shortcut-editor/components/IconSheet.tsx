@@ -26,7 +26,7 @@ const FIRST_GLYPH_ICON: GlyphIcon = {
   glyph: 'zap',
   tint: 'blue',
 };
-const OPTION_CLASS = 'h-12 w-12 items-center justify-center rounded-pill';
+const OPTION_CLASS = 'h-12 items-center justify-center rounded-pill';
 
 interface GlyphOptionProps {
   glyph: GlyphName;
@@ -50,7 +50,7 @@ const GlyphOption = memo(function GlyphOptionContent({
       aria-label={glyph.replace(/-\d$/, '').replace(/-/g, ' ')}
       aria-checked={isSelected}
       onPress={() => onSelect({ type: 'glyph', glyph, tint })}
-      className={OPTION_CLASS}
+      className={`w-12 ${OPTION_CLASS}`}
     >
       <View
         className="h-11 w-11 items-center justify-center rounded-pill"
@@ -118,7 +118,7 @@ export function IconSheet({
             aria-label={t(`shortcuts.icon.tints.${tintName}`)}
             aria-checked={isGlyph && tintName === tint}
             onPress={() => onChange({ type: 'glyph', glyph, tint: tintName })}
-            className={OPTION_CLASS}
+            className={`w-1/5 ${OPTION_CLASS}`}
           >
             <View
               className="h-9 w-9 items-center justify-center rounded-full"
@@ -132,7 +132,7 @@ export function IconSheet({
         ))}
       </View>
       <SectionHeading title={t('shortcuts.icon.symbol')} />
-      <View className="flex-row flex-wrap px-3">
+      <View className="flex-row flex-wrap justify-center px-3">
         {GLYPH_NAMES.map(glyphName => (
           <GlyphOption
             key={glyphName}

@@ -25,6 +25,7 @@ interface EditorActionOptions {
   /** Undefined while the target's fields are incomplete. */
   target: CustomTarget | undefined;
   defaultIcon: CustomIcon;
+  /** Brings the target's section into view. */
   onTargetError: () => void;
   onSaved: () => void;
 }
@@ -64,11 +65,25 @@ export function useEditorActions({
     return !error;
   }
 
-  async function testShortcut(): Promise<void> {
-    await form.trigger(TARGET_FIELDS, { shouldFocus: true });
-    const target = parseTarget(form.getValues());
-    if (!target) {
+  /** A text field takes the focus for its error, and a picker's row cannot. */
+  function revealPickerError(): void {
+    if (['app', 'task'].includes(form.getValues('targetType'))) {
       onTargetError();
+    }
+  }
+
+  async function testShortcut(): Promise<void> {
+    const values = form.getValues();
+    const extraFields = values.extras.flatMap(
+      (_extra, index) =>
+        [`extras.${index}.key`, `extras.${index}.value`] as const,
+    );
+    await form.trigger([...TARGET_FIELDS, ...extraFields], {
+      shouldFocus: true,
+    });
+    const target = parseTarget(values);
+    if (!target) {
+      revealPickerError();
     } else if (await checkTarget(target)) {
       runLaunch(() => launchTarget(services, target));
     }
@@ -95,7 +110,7 @@ export function useEditorActions({
     },
     errors => {
       if (!errors.title && !errors.keywords) {
-        onTargetError();
+        revealPickerError();
       }
     },
   );

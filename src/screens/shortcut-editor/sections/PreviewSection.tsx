@@ -15,7 +15,7 @@ import { truncateTitle } from '../../../model/shortcut-title';
 import { resolveCustomIcon } from '../../../sources/custom-icon';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { useIsNarrow } from '../../shortcuts/hooks/useIsNarrow';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { IconSheet } from '../components/IconSheet';
 
 interface PreviewSectionProps {

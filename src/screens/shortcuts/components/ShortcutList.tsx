@@ -4,7 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pin from 'lucide-react-native/icons/pin';
-import React, { memo, useEffect, useRef } from 'react';
+import React, { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { SectionHeading } from '../../../components/Section';
@@ -18,6 +18,9 @@ import {
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import type { ListEntry } from '../shortcut-sections';
+
+/** FlashList lays out every entry that it gets, so it gets more only near the end. */
+const FIRST_PAGE_SIZE = 200;
 
 interface MarkProps {
   icon: LucideIcon;
@@ -99,14 +102,31 @@ export const ShortcutList = memo(function ShortcutListContent({
   filterKey,
 }: ShortcutListProps): React.JSX.Element {
   const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const [page, setPage] = useState({ filterKey, size: FIRST_PAGE_SIZE });
+  if (page.filterKey !== filterKey) {
+    setPage({ filterKey, size: FIRST_PAGE_SIZE });
+  }
+  const pageEntries = useMemo(
+    () => entries.slice(0, page.size),
+    [entries, page.size],
+  );
+
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
+  function handleEndReached(): void {
+    if (page.size < entries.length) {
+      setPage({ filterKey, size: page.size * 2 });
+    }
+  }
+
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={pageEntries}
+      onEndReachedThreshold={4}
+      onEndReached={handleEndReached}
       getItemType={entry => typeof entry}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
