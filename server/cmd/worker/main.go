@@ -25,6 +25,7 @@ func runWorker(ctx context.Context, logger *slog.Logger) error {
 		return err
 	}
 	defer store.Close()
+	triage.SetRedisLogger(logger)
 	worker, err := triage.NewWorker(settings, store, logger)
 	if err != nil {
 		return err

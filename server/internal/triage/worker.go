@@ -70,14 +70,3 @@ func (worker *Worker) Run(ctx context.Context) error {
 	worker.dispatchUntilCancelled(ctx, client)
 	return nil
 }
-
-// queueLogger adapts slog to asynq.Logger.
-type queueLogger struct {
-	logger *slog.Logger
-}
-
-func (queue queueLogger) Debug(args ...any) { queue.logger.Debug(fmt.Sprint(args...)) }
-func (queue queueLogger) Info(args ...any)  { queue.logger.Info(fmt.Sprint(args...)) }
-func (queue queueLogger) Warn(args ...any)  { queue.logger.Warn(fmt.Sprint(args...)) }
-func (queue queueLogger) Error(args ...any) { queue.logger.Error(fmt.Sprint(args...)) }
-func (queue queueLogger) Fatal(args ...any) { panic(fmt.Sprint(args...)) }
