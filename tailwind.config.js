@@ -34,7 +34,7 @@ module.exports = {
         'pill',
         'tag',
       ]),
-      minHeight: mapToVariables('height', ['row']),
+      minHeight: mapToVariables('height', ['row', 'action']),
       fontSize: Object.fromEntries(
         TEXT_SIZES.map(name => [
           name,

@@ -85,7 +85,7 @@ export function SheetAction({
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-[52px] flex-row items-center gap-5 px-6 py-1.5"
+      className="min-h-action flex-row items-center gap-5 px-6 py-1"
     >
       <Icon size={22} color={isDestructive ? colors.danger : colors.muted} />
       <View className="flex-1">

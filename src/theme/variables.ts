@@ -11,7 +11,11 @@ const TEXT_SIZES = {
   tag: [11, 16],
 };
 
-const ROW_HEIGHTS = { compact: 52, normal: 64 };
+/** In dp: a row of a list, and an action of a sheet. */
+const HEIGHTS = {
+  compact: { row: 52, action: 48 },
+  normal: { row: 64, action: 52 },
+};
 
 // NativeWind parses a variable's `px` value as an integer on Android.
 function toPixels(value: number): string {
@@ -29,7 +33,8 @@ export function createVariables(
     '--radius-tag': toPixels(theme.radius * 0.375),
     // Fully round from the default radius of 16 upwards.
     '--radius-pill': toPixels(theme.radius * 2),
-    '--height-row': toPixels(ROW_HEIGHTS[theme.density]),
+    '--height-row': toPixels(HEIGHTS[theme.density].row),
+    '--height-action': toPixels(HEIGHTS[theme.density].action),
   };
   for (const [name, color] of Object.entries(palette)) {
     if (typeof color === 'string') {
