@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useEffect, useRef } from 'react';
 import {
   type FieldPathByValue,
   useController,
@@ -6,9 +6,11 @@ import {
 } from 'react-hook-form';
 import {
   TextField,
+  type TextInputHandle,
   type ThemedInputProps,
 } from '../../../components/TextField';
 import type { ShortcutFormValues } from '../../../custom-shortcuts/form-values';
+import { useScrollToInput } from './FormScrollView';
 
 /** For text that a keyboard must not correct, such as a link or a key. */
 export const LITERAL_INPUT_PROPS = {
@@ -33,6 +35,14 @@ export function FormTextField({
 }: FormTextFieldProps): React.JSX.Element {
   const { control, trigger } = useFormContext<ShortcutFormValues>();
   const { field, fieldState } = useController({ control, name });
+  const inputRef = useRef<TextInputHandle>(null);
+  const scrollToInput = useScrollToInput();
+
+  useEffect(() => {
+    if (fieldState.invalid && inputRef.current?.isFocused()) {
+      scrollToInput(inputRef.current);
+    }
+  }, [fieldState.invalid, scrollToInput]);
 
   function handleChangeText(text: string): void {
     field.onChange(text);
@@ -46,7 +56,10 @@ export function FormTextField({
   return (
     <TextField
       {...fieldProps}
-      ref={field.ref}
+      ref={input => {
+        inputRef.current = input;
+        field.ref(input);
+      }}
       value={field.value}
       error={fieldState.error?.message ?? error}
       onChangeText={handleChangeText}

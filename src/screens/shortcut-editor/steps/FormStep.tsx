@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import React, { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
@@ -18,6 +18,10 @@ import { resolveCustomIcon } from '../../../sources/custom-icon';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { deleteShortcut } from '../../../store/search/delete-shortcut';
+import {
+  FormScrollView,
+  type ScrollViewHandle,
+} from '../components/FormScrollView';
 import { useEditorActions } from '../hooks/useEditorActions';
 import { useShortcutForm } from '../hooks/useShortcutForm';
 import { DetailsSection } from '../sections/DetailsSection';
@@ -43,7 +47,7 @@ export function FormStep({
   const { isSubmitting } = useFormState({ control });
   // `useWatch` types every field as optional, but each has a default value.
   const values = useWatch({ control }) as ShortcutFormValues;
-  const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const scrollRef = useRef<ScrollViewHandle>(null);
   const targetOffset = useRef(0);
 
   const isPicked = values.targetType === 'picked';
@@ -104,11 +108,7 @@ export function FormStep({
         </View>
       }
     >
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 px-3 pb-6 pt-1.5"
-      >
+      <FormScrollView scrollRef={scrollRef}>
         {!stored && !isGuided && <StartOptions isGuided={false} />}
         <PreviewSection
           shortcut={{
@@ -137,7 +137,7 @@ export function FormStep({
             />
           </>
         )}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }
