@@ -156,7 +156,7 @@ export const shortcuts = {
       install: 'Get Tasker',
       permissionTitle: 'Needs permission',
       permissionMessage: 'Let Keyhop list and run your Tasker tasks.',
-      accessTitle: 'Tasker is not letting Keyhop in',
+      accessTitle: 'Tasker access is off',
       accessMessage:
         'Turn Tasker on, then Allow External Access under Preferences > Misc.',
       open: 'Open Tasker',
