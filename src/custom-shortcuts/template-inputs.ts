@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { MAX_TIMER_SECONDS } from '../launch/clock-intents';
 
 const MAX_INPUT_LENGTH = 500;
-const MAX_TIMER_MINUTES = 24 * 60;
+const MAX_TIMER_MINUTES = MAX_TIMER_SECONDS / 60;
 /** `encodeURIComponent` throws on these. */
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 /** Includes the direction marks around a number copied from Contacts. */

@@ -1,5 +1,6 @@
 import { t } from '../i18n';
 import type { shortcuts } from '../i18n/en/shortcuts';
+import { createAlarmIntent, createTimerIntent } from '../launch/clock-intents';
 import { createEmailIntent, createSmsIntent } from '../launch/intents';
 import type { GlyphIcon, GlyphName, TintName } from '../model/icon';
 import type { Intent } from '../model/intent';
@@ -17,7 +18,6 @@ export interface Template {
   createTarget(value: string): CustomTarget;
 }
 
-const ALARM_EXTRA_PREFIX = 'android.intent.extra.alarm.';
 const MAPS_PACKAGE_NAME = 'com.google.android.apps.maps';
 const YOUTUBE_PACKAGE_NAME = 'com.google.android.youtube';
 
@@ -60,23 +60,9 @@ function createDialIntent(phoneNumber: string): Intent {
   };
 }
 
-function createTimerIntent(minutes: string): Intent {
-  const value = Number(minutes) * 60;
-  return {
-    action: 'android.intent.action.SET_TIMER',
-    extras: [{ key: `${ALARM_EXTRA_PREFIX}LENGTH`, type: 'int', value }],
-  };
-}
-
-function createAlarmIntent(time: string): Intent {
+function createTimeAlarmIntent(time: string): Intent {
   const [hour, minute] = time.split(':').map(Number);
-  return {
-    action: 'android.intent.action.SET_ALARM',
-    extras: [
-      { key: `${ALARM_EXTRA_PREFIX}HOUR`, type: 'int', value: hour },
-      { key: `${ALARM_EXTRA_PREFIX}MINUTES`, type: 'int', value: minute },
-    ],
-  };
+  return createAlarmIntent(hour, minute);
 }
 
 // prettier-ignore
@@ -97,8 +83,8 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   instagram: defineLink('username', ['camera', 'pink'], 'com.instagram.android', 'https://www.instagram.com/'),
   x: defineLink('username', ['user', 'gray'], 'com.twitter.android', 'https://x.com/'),
   github: defineLink('username', ['code', 'violet'], 'com.github.android', 'https://github.com/'),
-  timer: defineIntent('minutes', ['timer', 'orange'], createTimerIntent),
-  alarm: defineIntent('time', ['alarm-clock', 'violet'], createAlarmIntent),
+  timer: defineIntent('minutes', ['timer', 'orange'], minutes => createTimerIntent(Number(minutes) * 60)),
+  alarm: defineIntent('time', ['alarm-clock', 'violet'], createTimeAlarmIntent),
 };
 
 export const TEMPLATE_IDS = Object.keys(TEMPLATES) as TemplateId[];

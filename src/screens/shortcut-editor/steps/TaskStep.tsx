@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { TYPE_ICONS } from '../../../custom-shortcuts/target-description';
 import { t } from '../../../i18n';
 import { launchTarget } from '../../../launch/launch-target';
-import type { Target } from '../../../model/target';
+import { TASKER_APP, TASKER_LISTING } from '../../../launch/tasker';
 import { useServices } from '../../../store/hooks';
 import { useLaunch } from '../../search/hooks/useLaunch';
 import { sortByTitle } from '../../shortcuts/sort-by-title';
@@ -14,13 +14,6 @@ import { ListFailure, PickerScreen } from '../components/PickerScreen';
 import type { StepProps } from '../editor-steps';
 import { useServiceList } from '../hooks/useServiceList';
 import { useShortcutForm } from '../hooks/useShortcutForm';
-
-const TASKER_PACKAGE_NAME = 'net.dinglisch.android.taskerm';
-const TASKER_APP: Target = { type: 'app', packageName: TASKER_PACKAGE_NAME };
-const TASKER_LISTING: Target = {
-  type: 'url',
-  url: `https://play.google.com/store/apps/details?id=${TASKER_PACKAGE_NAME}`,
-};
 
 export function TaskStep({
   navigation,
