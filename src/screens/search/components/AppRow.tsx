@@ -62,6 +62,7 @@ export const AppRow = memo(function AppRowContent({
         data={providers}
         keyExtractor={provider => provider.id}
         initialNumToRender={Math.ceil(columnCount)}
+        windowSize={3}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         renderItem={({ item }) => (

@@ -46,10 +46,13 @@ export function SearchPanel({
   const { text, isEdited, setText, getText } = useQueryText(initialText);
   const [sheetShortcut, setSheetShortcut] = useState<Shortcut | null>(null);
   const [isCompact, setIsCompact] = useState(false);
+  // As the app row's key, it scrolls the row back to its start after a launch.
+  const [launchCount, setLaunchCount] = useState(0);
 
   const runLaunch = useLaunch(
     useCallback(() => {
       setText('');
+      setLaunchCount(count => count + 1);
       if (isOverlay) {
         host.close();
       }
@@ -149,7 +152,11 @@ export function SearchPanel({
         {renderContent()}
         {/* Hidden rather than unmounted, so that the first keystroke does not build it. */}
         <View style={!hasQuery && styles.hidden}>
-          <AppRow isCompact={isCompact} onSelect={handleSelectProvider} />
+          <AppRow
+            key={launchCount}
+            isCompact={isCompact}
+            onSelect={handleSelectProvider}
+          />
         </View>
       </View>
       {sheetShortcut && (
