@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import { t } from '../i18n';
-import type { Target } from '../model/target';
+import {
+  createAlarmIntent,
+  createTimerIntent,
+  MAX_TIMER_SECONDS,
+} from '../launch/clock-intents';
 import type { Answer } from './answer';
-
-/** The largest `AlarmClock.EXTRA_LENGTH`. */
-const MAX_TIMER_SECONDS = 24 * 60 * 60;
 
 const AMOUNT = '(\\d{1,5}(?:[.,]\\d{1,2})?)\\s?';
 /** Minutes need no unit after hours, as in "1h30". */
@@ -16,23 +17,6 @@ const DURATION_PATTERN = new RegExp(
 const TIME_PATTERN = /^(\d{1,2})(?::([0-5]\d))?\s?(?:([ap])\.?m\.?)?$/;
 const COMMAND_PATTERN =
   /^(?:set (?:an? )?)?(?:timer|alarm) (?:for |at )?| (?:timer|alarm)$/;
-
-function createClockTarget(
-  action: 'SET_TIMER' | 'SET_ALARM',
-  extras: Record<string, number>,
-): Target {
-  return {
-    type: 'intent',
-    intent: {
-      action: `android.intent.action.${action}`,
-      extras: Object.entries(extras).map(([name, value]) => ({
-        key: `android.intent.extra.alarm.${name}`,
-        type: 'int',
-        value,
-      })),
-    },
-  };
-}
 
 function formatDuration(totalSeconds: number): string {
   const counts = [
@@ -60,7 +44,7 @@ function parseTimer(text: string): Answer | undefined {
   return totalSeconds >= 1 && totalSeconds <= MAX_TIMER_SECONDS
     ? {
         type: 'target',
-        target: createClockTarget('SET_TIMER', { LENGTH: totalSeconds }),
+        target: { type: 'intent', intent: createTimerIntent(totalSeconds) },
         title: t('answers.timer', { duration: formatDuration(totalSeconds) }),
         icon: { type: 'glyph', glyph: 'timer', tint: 'amber' },
       }
@@ -86,7 +70,7 @@ function parseAlarm(text: string): Answer | undefined {
   );
   return {
     type: 'target',
-    target: createClockTarget('SET_ALARM', { HOUR: hour, MINUTES: minute }),
+    target: { type: 'intent', intent: createAlarmIntent(hour, minute) },
     title: t('answers.alarm', { time }),
     icon: { type: 'glyph', glyph: 'alarm-clock', tint: 'amber' },
   };
