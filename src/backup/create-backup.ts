@@ -1,3 +1,4 @@
+import { listReferencedIds } from '../model/referenced-ids';
 import { removeUsage } from '../search';
 import {
   type Backup,
@@ -7,7 +8,6 @@ import {
   type UserData,
 } from './format';
 import type { IdentityIndex } from './identity';
-import { listReferencedIds } from './references';
 
 /** The id of a recent search holds its query, so an unpinned one leaves no trace. */
 function removeUnpinnedSearches(data: UserData): UserData {
@@ -38,7 +38,7 @@ export function createBackup(
     format: FORMAT_MARKER,
     version: FORMAT_VERSION,
     exportedAt: now,
-    identities: listReferencedIds(data).flatMap(
+    identities: listReferencedIds(data, data.usage).flatMap(
       id => unmatchedById.get(id) ?? index.findIdentity(id) ?? [],
     ),
   });

@@ -58,6 +58,7 @@ export function mergeBackup(
   index: IdentityIndex,
 ): UserData {
   const restored = localizeBackup(backup, index);
+  const pinnedIds = new Set(current.pinnedIds);
   return {
     shortcuts: mergeById(
       [...current.shortcuts, ...restored.shortcuts],
@@ -68,7 +69,11 @@ export function mergeBackup(
       ...restored.recentSearches,
     ]).sort((first, second) => second.expiresAt - first.expiresAt),
     pinnedIds: uniteLists(current.pinnedIds, restored.pinnedIds),
-    hiddenIds: uniteLists(current.hiddenIds, restored.hiddenIds),
+    // A hidden flag of the file would conceal a pin made since.
+    hiddenIds: uniteLists(
+      current.hiddenIds,
+      restored.hiddenIds.filter(id => !pinnedIds.has(id)),
+    ),
     overrides: mergeById(
       [...current.overrides, ...restored.overrides],
       fillFields,

@@ -13,6 +13,12 @@ function parseText(text) {
   return parseBackup(text, ENTRY_RULES);
 }
 
+function createPlaceImport(changes) {
+  const webUrl = 'https://maps.google.com/?cid=7';
+  const place = { id: 'place:7', kind: 'place', title: 'Quay', webUrl };
+  return { id: 'google_maps', items: [{ ...place, ...changes }] };
+}
+
 /** Parses the version 1 file with `value` at the dotted `path`. */
 function parseWithValue(path, value) {
   const keys = path.split('.');
@@ -112,8 +118,20 @@ test.each([
   ['imports.0.id', 'spotify', 'imports.0'],
   ['imports.0.items.0.kind', 'task', 'imports.0'],
   ['imports.0.items.0.webUrl', 'file:///sdcard', 'imports.0'],
+  ['imports.0.items.0.webUrl', 'https://example.com/r/gardening', 'imports.0'],
+  ['imports.0.items.0.title', 'r/cooking', 'imports.0'],
+  [
+    'imports.0',
+    createPlaceImport({ webUrl: 'https://a.example' }),
+    'imports.0',
+  ],
+  ['imports.0', createPlaceImport({ id: 'place:8' }), 'imports.0'],
+  ['imports.0', createPlaceImport({ title: ' ' }), 'imports.0'],
+  ['shortcuts.0.keywords', ['x'.repeat(1001)], 'shortcuts.0'],
+  ['overrides.0.keywords', ['x'.repeat(1001)], 'overrides.0'],
+  ['providers.overrides.0.keywords', ['two words'], 'providers.overrides.0'],
   ['identities.0.id', 'custom:wiki', 'identities.0'],
-])('%s set to %j is refused at %s', (valuePath, value, path) => {
+])('an invalid %s is refused (case %#)', (valuePath, value, path) => {
   expect(parseWithValue(valuePath, value)).toEqual({
     failure: { cause: 'invalid', path },
   });

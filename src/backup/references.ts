@@ -1,3 +1,4 @@
+import { listReferencedIds } from '../model/referenced-ids';
 import { mapUsageIds } from '../search';
 import { fillFields, mergeById, uniteLists } from './collections';
 import type { Backup, UserData } from './format';
@@ -12,16 +13,6 @@ const UNMATCHED_PREFIX_PATTERN = /^unmatched:\d+:/;
 /** The id that an item had on the phone that exported it. */
 export function getOriginalId(id: string): string {
   return id.replace(UNMATCHED_PREFIX_PATTERN, '');
-}
-
-/** The ids that have a pin, a hidden flag, an override or usage. */
-export function listReferencedIds(data: UserData): string[] {
-  return uniteLists(
-    data.pinnedIds,
-    data.hiddenIds,
-    data.overrides.map(({ id }) => id),
-    data.usage.records.map(({ id }) => id),
-  );
 }
 
 function replaceIds(
@@ -50,7 +41,7 @@ export function attachReferences(
   index: IdentityIndex,
   getUnmatchedId: (id: string) => string = id => id,
 ): UserData {
-  const referencedIds = new Set(listReferencedIds(data));
+  const referencedIds = new Set(listReferencedIds(data, data.usage));
   const replacements = new Map<string, string>();
   const identities: Identity[] = [];
   for (const identity of data.identities) {

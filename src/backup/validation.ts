@@ -1,6 +1,9 @@
 import { isTargetSafe } from '../launch/target-safety';
 import type { RecentSearch } from '../model/recent-search';
-import type { CustomProvider } from '../model/search-provider';
+import type {
+  CustomProvider,
+  ProviderOverride,
+} from '../model/search-provider';
 import {
   createShortcutId,
   type CustomShortcut,
@@ -16,7 +19,9 @@ import { getOriginalId } from './references';
 /** The rules that other features own, and apply when the user enters these values. */
 export interface EntryRules {
   isTargetValid(target: CustomTarget): boolean;
+  areKeywordsValid(keywords: string[]): boolean;
   isProviderValid(provider: CustomProvider): boolean;
+  isProviderOverrideValid(override: ProviderOverride): boolean;
   isImportValid(entry: Import): boolean;
 }
 
@@ -25,21 +30,26 @@ function hasPrefix(id: string, prefix: string): boolean {
 }
 
 function isShortcutValid(
-  { id, source, title, target }: CustomShortcut,
+  { id, source, title, keywords, target }: CustomShortcut,
   rules: EntryRules,
 ): boolean {
   return (
     hasPrefix(id, createShortcutId(source, '')) &&
     isTitleValid(title) &&
+    rules.areKeywordsValid(keywords) &&
     isTargetSafe(target) &&
     rules.isTargetValid(target)
   );
 }
 
 /** The editor changes a stored shortcut itself, and could not remove its override. */
-function isOverrideValid({ id, title }: ShortcutOverride): boolean {
+function isOverrideValid(
+  { id, title, keywords = [] }: ShortcutOverride,
+  rules: EntryRules,
+): boolean {
   return (
     (title === undefined || isTitleValid(title)) &&
+    rules.areKeywordsValid(keywords) &&
     !customShortcutSchema.shape.source.options.some(source =>
       id.startsWith(createShortcutId(source, '')),
     )
@@ -88,13 +98,19 @@ export function findInvalidPath(
       backup.recentSearches,
       isRecentSearchValid,
     ) ??
-    findInvalidEntry('overrides', backup.overrides, isOverrideValid) ??
+    findInvalidEntry('overrides', backup.overrides, override =>
+      isOverrideValid(override, rules),
+    ) ??
     findInvalidEntry(
       'providers.customProviders',
       providers.customProviders,
       rules.isProviderValid,
     ) ??
-    findInvalidEntry('providers.overrides', providers.overrides) ??
+    findInvalidEntry(
+      'providers.overrides',
+      providers.overrides,
+      rules.isProviderOverrideValid,
+    ) ??
     findInvalidEntry('imports', backup.imports, rules.isImportValid) ??
     findInvalidEntry('identities', backup.identities, isIdentityValid)
   );

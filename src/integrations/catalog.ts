@@ -1,4 +1,5 @@
 import { t } from '../i18n';
+import { TASKER_PACKAGE_NAMES } from '../launch/tasker';
 import { BRAND_ICONS } from '../model/brand-icons.gen';
 import type { Icon } from '../model/icon';
 import type { IntegrationItemKind } from '../model/integration';
@@ -94,10 +95,7 @@ export const PROVIDERS: readonly Provider[] = [
     name: 'Tasker',
     itemKinds: ['task'],
     icon: { type: 'glyph', glyph: 'zap', tint: 'amber' },
-    packageNames: [
-      'net.dinglisch.android.taskerm',
-      'net.dinglisch.android.tasker',
-    ],
+    packageNames: TASKER_PACKAGE_NAMES,
   },
 ];
 

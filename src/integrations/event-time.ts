@@ -1,5 +1,12 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import { t } from '../i18n';
+import { formatTime } from '../i18n/time-format';
+
+export interface TimeContext {
+  /** Local midnight of the day on which the text is shown. */
+  dayStart: number;
+  is12HourClock: boolean;
+}
 
 function describeDay(day: Dayjs, today: Dayjs): string {
   if (day.isSame(today, 'day')) {
@@ -12,13 +19,13 @@ function describeDay(day: Dayjs, today: Dayjs): string {
 }
 
 /**
- * Words an event's time for the local day that begins at `dayStart`. An all-day
+ * Describes an event's time for the local day that begins at `dayStart`. An all-day
  * event has dates, which dayjs reads as local midnights in any time zone.
  */
 export function describeEventTime(
   start: number | string,
   end: number | string,
-  dayStart: number,
+  { dayStart, is12HourClock }: TimeContext,
 ): string {
   const today = dayjs(dayStart);
   const hasBegunEarlier = dayjs(start).isBefore(today);
@@ -27,7 +34,7 @@ export function describeEventTime(
     const shownTime = dayjs(hasBegunEarlier ? end : start);
     return t(`integrations.event.${hasBegunEarlier ? 'until' : 'at'}`, {
       day: describeDay(shownTime, today),
-      time: shownTime.format('HH:mm'),
+      time: formatTime(shownTime.valueOf(), is12HourClock),
     });
   }
   const firstDay = hasBegunEarlier ? today : dayjs(start);

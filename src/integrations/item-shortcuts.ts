@@ -5,13 +5,11 @@ import type { IntegrationItem } from '../model/integration';
 import { createShortcutId, type Shortcut } from '../model/shortcut';
 import type { Target } from '../model/target';
 import type { Provider } from './catalog';
-import { describeEventTime } from './event-time';
+import { describeEventTime, type TimeContext } from './event-time';
 
-interface ShortcutContext {
+interface ShortcutContext extends TimeContext {
   icon: Icon;
   isStale: boolean;
-  /** Local midnight of the day on which the subtitles are shown. */
-  dayStart: number;
 }
 
 export function createItemShortcutId(
@@ -38,7 +36,7 @@ function createTarget(item: IntegrationItem, packageName: string): Target {
 export function createItemShortcuts(
   provider: Provider,
   items: readonly IntegrationItem[],
-  { icon, isStale, dayStart }: ShortcutContext,
+  { icon, isStale, ...timeContext }: ShortcutContext,
 ): Shortcut[] {
   // Translated once, since a call of `t` costs more than the rest of an item.
   const kindLabels = t('integrations.kinds', { returnObjects: true });
@@ -49,7 +47,7 @@ export function createItemShortcuts(
     const label =
       start === undefined || end === undefined
         ? kindLabels[item.kind]
-        : describeEventTime(start, end, dayStart);
+        : describeEventTime(start, end, timeContext);
     return {
       id: createItemShortcutId(provider.id, item.id),
       source: 'integration',

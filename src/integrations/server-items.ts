@@ -61,7 +61,7 @@ export async function fetchServerItems(
     return { items: mergeItems(storedItems), isTruncated };
   }
 
-  const token = await readToken(secretStore, tokenRef);
+  const token = await readToken(secretStore, tokenRef, isCancelled);
   if (!token) {
     throw new BackendError('token_rejected', `no secret under ${tokenRef}`);
   }

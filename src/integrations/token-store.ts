@@ -15,13 +15,24 @@ export function createTokenRef(providerId: string): string {
   return `integration.${providerId}`;
 }
 
-/** Resolves to null when the Keystore no longer has the token. */
-export async function readToken(
+/**
+ * Tokens whose write failed, by alias. A rotated token is the only valid one,
+ * so it stays in memory until the Keystore accepts it.
+ */
+const unwrittenTokens = new WeakMap<SecretStore, Map<string, Token>>();
+
+function getUnwrittenTokens(secretStore: SecretStore): Map<string, Token> {
+  const tokens = unwrittenTokens.get(secretStore) ?? new Map<string, Token>();
+  unwrittenTokens.set(secretStore, tokens);
+  return tokens;
+}
+
+export async function removeToken(
   secretStore: SecretStore,
   tokenRef: string,
-): Promise<Token | null> {
-  const secret = await secretStore.getSecret(tokenRef);
-  return secret === null ? null : tokenSchema.parse(JSON.parse(secret));
+): Promise<void> {
+  await secretStore.removeSecret(tokenRef);
+  getUnwrittenTokens(secretStore).delete(tokenRef);
 }
 
 /** Stores `token`. Rejects and leaves no token if the user disconnects meanwhile. */
@@ -34,9 +45,25 @@ export async function writeToken(
   if (isCancelled()) {
     throw new Error(`cancelled before the write of ${tokenRef}`);
   }
+  getUnwrittenTokens(secretStore).set(tokenRef, token);
   await secretStore.setSecret(tokenRef, JSON.stringify(token));
+  getUnwrittenTokens(secretStore).delete(tokenRef);
   if (isCancelled()) {
-    await secretStore.removeSecret(tokenRef);
+    await removeToken(secretStore, tokenRef);
     throw new Error(`cancelled during the write of ${tokenRef}`);
   }
+}
+
+/** Repeats a failed write first. Resolves to null when the Keystore no longer has the token. */
+export async function readToken(
+  secretStore: SecretStore,
+  tokenRef: string,
+  isCancelled: () => boolean,
+): Promise<Token | null> {
+  const unwrittenToken = getUnwrittenTokens(secretStore).get(tokenRef);
+  if (unwrittenToken) {
+    await writeToken(secretStore, tokenRef, unwrittenToken, isCancelled);
+  }
+  const secret = await secretStore.getSecret(tokenRef);
+  return secret === null ? null : tokenSchema.parse(JSON.parse(secret));
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { selectUserData } from '../../src/store/backup/user-data';
 import { loadRuntime } from '../../src/store/runtime';
 import { deleteShortcut } from '../../src/store/search/delete-shortcut';
-import { createCustomShortcut } from '../support/backup';
+import { createCustomShortcut } from '../support/custom-shortcuts';
 import {
   listRowTitles,
   openSettings,

@@ -4,6 +4,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { forumEntrySchema } from '../../src/integrations/imports/forums';
 import { BackendError } from '../../src/services/backend';
 import { createApp, createConversation, TASKER_PACKAGE_NAME } from '../fakes';
 import { createPlaylist } from '../support/integration-data';
@@ -175,6 +176,23 @@ describe('adding items by hand', () => {
     await fireEvent.changeText(screen.getByLabelText('Name'), 'Gym');
     await pressControl('Add');
     await expectRows(['Gym']);
+  });
+
+  test('a typed forum that the account also has offers no Remove', async () => {
+    const listItems = async () => ({
+      items: forumEntrySchema.parse({ names: 'android' }),
+      isTruncated: false,
+    });
+    await openIntegrations({}, { listItems });
+    await pressControl('Connect Reddit');
+    await expectCardText('reddit', 'Connected');
+    await pressControl(/^Reddit/);
+    await pressControl(/^Type forum names/);
+    const field = screen.getByLabelText('Forum names');
+    await fireEvent.changeText(field, 'android, cooking');
+    await pressControl('Add');
+    expect(await screen.findByLabelText('Remove r/cooking')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Remove r/android')).toBeNull();
   });
 
   test('Reddit takes typed names where the server has no credentials', async () => {

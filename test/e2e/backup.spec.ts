@@ -1,4 +1,4 @@
-import { createCustomShortcut } from '../support/backup';
+import { createCustomShortcut } from '../support/custom-shortcuts';
 import {
   expect,
   getRowTitles,

@@ -73,3 +73,21 @@ test('syncs every other server provider', async ({ page }) => {
     await expect(getCard(page, id)).toContainText(/[1-9]\d* items · just now/);
   }
 });
+
+test('the place form stays above the keyboard while the list is filtered', async ({
+  page,
+  phone,
+}) => {
+  await pressButton(page, 'Connect Google Maps');
+  const openForm = () =>
+    page.getByRole('button', { name: 'Paste a link' }).click();
+  const linkField = page.getByLabel('Link', { exact: true });
+  await openForm();
+  await linkField.fill('https://maps.google.com/?q=Quay');
+  await pressButton(page, 'Add');
+  await page.getByLabel('Filter 1 item').fill('qu');
+  await openForm();
+  await phone.update({ keyboardHeight: 280 });
+  await expect(getCard(page, 'google_maps')).toBeHidden();
+  await expect(linkField).toBeVisible();
+});

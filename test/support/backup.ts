@@ -15,17 +15,3 @@ export function createBackupDocument(editBackup = _backup => {}) {
     text: JSON.stringify(backup),
   };
 }
-
-export function createCustomShortcut(key, changes = {}) {
-  return {
-    id: `custom:${key}`,
-    source: 'custom',
-    title: key,
-    keywords: [],
-    icon: { type: 'glyph', glyph: 'globe', tint: 'violet' },
-    target: { type: 'url', url: 'https://example.com' },
-    createdAt: 1,
-    updatedAt: 1,
-    ...changes,
-  };
-}

@@ -34,9 +34,9 @@ export const appearance = {
   percentage: '{{percentage}}%',
   overlayOpacity: 'Overlay opacity',
   showSourceTags: 'Source tags',
-  showSourceTagsHint: 'Say where each result comes from',
+  showSourceTagsHint: 'Show where a result is from',
   showActionButtons: 'Action buttons',
-  showActionButtonsHint: 'Call, text or e-mail from a result',
+  showActionButtonsHint: 'Call, text or e-mail in one tap',
   reset: 'Reset appearance',
   resetDone: 'Appearance reset',
 } as const;

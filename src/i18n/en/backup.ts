@@ -1,10 +1,10 @@
 export const backup = {
   title: 'Backup and restore',
-  /** Day.js formats. */
+  /** A Day.js format. */
   dateFormat: 'D MMM YYYY',
-  dateTimeFormat: 'D MMM YYYY, HH:mm',
-  noBackup: 'No backup from this phone',
-  noBackupHint: 'Save one file, and a new phone starts where this one left off',
+  dateTime: '{{date}}, {{time}}',
+  noBackup: 'No backup yet',
+  noBackupHint: 'One file moves everything to a new phone',
   lastBackup: 'Last backup',
   lastBackupDate: 'Last backup {{date}}',
   export: 'Save a backup',

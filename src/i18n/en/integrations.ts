@@ -113,7 +113,8 @@ export const integrations = {
     },
     notConfiguredTitle: 'Not available yet',
     notConfiguredMessage:
-      'Whoever runs Keyhop’s server has to register it with {{name}} first. Until then, you can make a shortcut to any {{name}} link in the Shortcuts tab.',
+      'Whoever runs Keyhop’s server has to register it with {{name}} first. Until then, any {{name}} link can be a shortcut.',
+    newShortcut: 'New shortcut',
     emptyTitle: 'Nothing here yet',
     empty: {
       server: 'Save something in {{name}}, then tap Sync now.',
@@ -160,7 +161,7 @@ export const integrations = {
     place: 'saved places',
     map: 'maps',
     conversation: 'one-to-one conversations',
-    task: 'tasks',
+    task: 'automation tasks',
   },
   forums: {
     importTitle: 'Import Reddit’s export',
@@ -177,7 +178,7 @@ export const integrations = {
   },
   places: {
     importTitle: 'Import from Google Takeout',
-    importHint: 'Saved Places.json or a list’s CSV, from takeout.google.com',
+    importHint: 'Saved Places.json, or a list’s CSV file',
     entryTitle: 'Paste a link',
     entryHint: 'A place, or a map from My Maps',
     link: 'Link',
@@ -204,7 +205,9 @@ export const integrations = {
     failedTitle: 'Nothing was imported',
     chooseAnother: 'Choose another file',
     failures: {
-      too_large: 'This file is over 20 MB.',
+      too_large: 'This file is over {{megabytes}} MB.',
+      too_many:
+        'Keyhop keeps up to {{maxCount, number}} added items for each integration, and this file would go past that. Choose a shorter list.',
       unreadable: 'This file could not be opened. Save it to your phone first.',
       empty: 'This file is empty.',
       archive:

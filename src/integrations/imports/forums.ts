@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 import { t } from '../../i18n';
 import type { IntegrationItem } from '../../model/integration';
@@ -24,13 +25,22 @@ function parseForum(text: string): IntegrationItem | null {
 }
 
 /** Reads Reddit's subscribed_subreddits.csv, with null for each row that names no forum. */
-export function parseForumsFile(text: string): (IntegrationItem | null)[] {
+export function* parseForumsFile(
+  text: string,
+): Iterable<IntegrationItem | null> {
   const table = parseCsvTable(text, cells => cells.includes(NAME_COLUMN));
   if (!table) {
     throw new ImportError('not_forums', `no column named ${NAME_COLUMN}`);
   }
   const nameIndex = table.header.indexOf(NAME_COLUMN);
-  return table.rows.map(row => parseForum(row[nameIndex] ?? ''));
+  for (const row of table.rows) {
+    yield parseForum(row[nameIndex]?.trim() ?? '');
+  }
+}
+
+/** Whether an import or the form could have made `item`. */
+export function isForumValid(item: IntegrationItem): boolean {
+  return isEqual(item, parseForum(item.title));
 }
 
 /** Turns typed names, separated by commas or spaces, into items. */

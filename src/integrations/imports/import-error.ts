@@ -1,5 +1,6 @@
 export type ImportFailure =
   | 'too_large'
+  | 'too_many'
   | 'unreadable'
   | 'empty'
   | 'archive'

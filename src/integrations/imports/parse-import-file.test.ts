@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 import { ImportError } from './import-error';
+import { MAX_ADDED_ITEM_COUNT } from './import-limits';
 import { parseImportFile } from './parse-import-file';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 200 };
@@ -11,8 +12,17 @@ function readFixture(name) {
   return readFileSync(path.join(__dirname, 'fixtures', name), 'utf8');
 }
 
+function parseText(type, text) {
+  const task = parseImportFile(type, text);
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
 function listTitles(type, text) {
-  return parseImportFile(type, text).items.map(item => item.title);
+  return parseText(type, text).items.map(item => item.title);
 }
 
 const SAVED_PLACES = readFixture('saved-places.json');
@@ -27,7 +37,7 @@ const LINK = 'https://maps.google.com/?cid=7';
 
 describe('Saved Places.json', () => {
   test('reads current keys, older keys and a place with only a link', () => {
-    expect(parseImportFile('places', SAVED_PLACES).items).toEqual([
+    expect(parseText('places', SAVED_PLACES).items).toEqual([
       {
         id: 'place:255',
         kind: 'place',
@@ -51,7 +61,7 @@ describe('Saved Places.json', () => {
   test('counts null and malformed features as skipped', () => {
     const { features } = JSON.parse(SAVED_PLACES);
     const text = JSON.stringify({ features: [null, {}, ...features] });
-    expect(parseImportFile('places', text).skippedCount).toBe(2);
+    expect(parseText('places', text).skippedCount).toBe(2);
   });
 });
 
@@ -61,6 +71,8 @@ describe('a saved list', () => {
     ['with a byte-order mark', `\uFEFF${SAVED_LIST}`],
     ['with CRLF', SAVED_LIST.replaceAll('\n', '\r\n')],
     ['with a description', `"Paris, in spring; maybe"\n\n${SAVED_LIST}`],
+    ['with a quote in its description', `"Best" of Paris\n${SAVED_LIST}`],
+    ['after 60 empty rows', `${',,,,\n'.repeat(60)}${SAVED_LIST}`],
     ['with a title in brackets', `[Trip] Paris\n${SAVED_LIST}`],
     [
       'with a translated header',
@@ -75,18 +87,28 @@ describe('a saved list', () => {
   });
 
   test('gives a place the id that Saved Places.json gives it', () => {
-    expect(parseImportFile('places', SAVED_LIST).items[0].id).toBe('place:255');
+    expect(parseText('places', SAVED_LIST).items[0].id).toBe('place:255');
   });
 
   test('skips links that are not Google Maps links', () => {
     const text = `${SAVED_LIST}Recipe,,https://example.com/maps/\n`;
-    expect(parseImportFile('places', text).skippedCount).toBe(1);
+    expect(parseText('places', text).skippedCount).toBe(1);
   });
 
   test('names a place from its link when no column has titles', () => {
     const text =
       'Note,URL\nGood bread,https://www.google.com/maps/place/Old+Quay/';
     expect(listTitles('places', text)).toEqual(['Old Quay']);
+  });
+
+  test('names a place from its link when its title is too long', () => {
+    const text = `Title,URL\n${'x'.repeat(1000)},https://maps.google.com/?q=Quay`;
+    expect(listTitles('places', text)).toEqual(['Quay']);
+  });
+
+  test('is read although a link spells a name in another encoding', () => {
+    const text = `${SAVED_LIST},,https://maps.google.com/?q=Caf%E9\n`;
+    expect(listTitles('places', text)).toHaveLength(4);
   });
 
   test('keeps any title, whatever the delimiter and line ending', () => {
@@ -113,6 +135,11 @@ describe('subscribed_subreddits.csv', () => {
   test.each([
     ['as exported', SUBREDDITS],
     ['with a title and empty rows', `My forums\n\n${SUBREDDITS}\n\n`],
+    [
+      'with more empty rows than the limit',
+      SUBREDDITS + ',\r\n'.repeat(60_000),
+    ],
+    ['with a repeated header', SUBREDDITS.replace('\n', '\nsubreddit\n')],
     ['with padded columns', SUBREDDITS.replaceAll('\n', ';;\r\n')],
   ])('is read %s', (_name, text) => {
     expect(listTitles('forums', text)).toEqual([
@@ -134,10 +161,17 @@ test.each([
   ['not_places', 'places', '<?xml version="1.0"?><kml></kml>'],
   ['not_places', 'places', SUBREDDITS],
   ['no_places', 'places', 'Title,Note,URL\n,,\n'],
+  ['too_many', 'forums', `subreddit${'\nab'.repeat(MAX_ADDED_ITEM_COUNT + 1)}`],
+  [
+    'too_many',
+    'places',
+    `{"features":[${'0,'.repeat(MAX_ADDED_ITEM_COUNT)}0]}`,
+  ],
+  ['too_many', 'forums', `subreddit${'\nab'.repeat(1_000_000)}`],
   ['not_forums', 'forums', SAVED_LIST],
   ['no_forums', 'forums', 'subreddit\n'],
 ])('refuses with %s (%s, case %#)', (failure, type, text) => {
-  expect(() => parseImportFile(type, text)).toThrow(
+  expect(() => parseText(type, text)).toThrow(
     expect.objectContaining({ failure }),
   );
 });
@@ -159,7 +193,7 @@ test('a corrupted file gives https items or an ImportError', () => {
         const text =
           sample.slice(0, start) + insertion + sample.slice(start + length);
         try {
-          const { items } = parseImportFile(type, text);
+          const { items } = parseText(type, text);
           return items.every(item => item.webUrl.startsWith('https://'));
         } catch (error) {
           return error instanceof ImportError;

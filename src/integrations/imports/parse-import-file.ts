@@ -1,10 +1,9 @@
 import type { IntegrationItem } from '../../model/integration';
+import type { SlicedTask } from '../../search/sliced-task';
 import type { ImportType } from '../catalog';
 import { parseForumsFile } from './forums';
 import { ImportError } from './import-error';
 import { parsePlacesFile } from './places';
-
-export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 const ARCHIVE_SIGNATURES = { zip: 'PK\x03\x04', gzip: '\x1F\uFFFD' };
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -18,7 +17,10 @@ interface ParsedImport {
 }
 
 /** Returns at least one item, or throws an `ImportError` with the cause. */
-export function parseImportFile(type: ImportType, text: string): ParsedImport {
+export function* parseImportFile(
+  type: ImportType,
+  text: string,
+): SlicedTask<ParsedImport> {
   if (text.trim() === '') {
     throw new ImportError('empty', 'text is blank');
   }
@@ -28,12 +30,20 @@ export function parseImportFile(type: ImportType, text: string): ParsedImport {
   if (text.includes('\0')) {
     throw new ImportError('encoding', 'text contains NUL');
   }
-  const entries = PARSERS[type](text);
+  const entries: (IntegrationItem | null)[] = [];
+  for (const entry of PARSERS[type](text)) {
+    entries.push(entry);
+    yield;
+  }
   const items = entries.filter(entry => entry !== null);
   if (items.length === 0) {
     throw new ImportError(`no_${type}`, `0 of ${entries.length} entries valid`);
   }
-  if (items.some(({ title }) => title.includes(REPLACEMENT_CHARACTER))) {
+  // A title that is decoded from a link may have the character although the file has none.
+  if (
+    text.includes(REPLACEMENT_CHARACTER) &&
+    items.some(({ title }) => title.includes(REPLACEMENT_CHARACTER))
+  ) {
     throw new ImportError('encoding', 'a title is not valid UTF-8');
   }
   return { items, skippedCount: entries.length - items.length };

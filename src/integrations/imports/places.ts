@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import type { IntegrationItem } from '../../model/integration';
 import { parseCsvTable } from './csv-table';
 import { ImportError } from './import-error';
+import { checkItemCount } from './import-limits';
 import {
   getLinkName,
   getMapId,
@@ -10,13 +11,19 @@ import {
   normalizeMapsLink,
 } from './maps-link';
 
+/** In UTF-16 code units. */
+export const MAX_PLACE_TEXT_LENGTH = 300;
+
 const LINK_COLUMN_PATTERN = /^(?:google maps )?(?:url|link)$/;
 const TITLE_COLUMN_PATTERN = /^(?:title|name)$/;
 const NOTE_COLUMN = 'note';
 const JSON_START_PATTERN = /^(?:\{|\[\s*[{\]])/;
 
 const optionalText = z.string().nullish();
-const collectionSchema = z.object({ features: z.array(z.unknown()) });
+/** `z.array` would walk and copy the features before their count is checked. */
+const collectionSchema = z.object({
+  features: z.custom<unknown[]>(Array.isArray),
+});
 /** Older exports have the capitalized keys. */
 const featureSchema = z.object({
   properties: z.object({
@@ -36,8 +43,11 @@ interface PlaceFields {
   address?: string | null;
 }
 
-function collapseWhitespace(text?: string | null): string | undefined {
-  return text?.replace(/\s+/g, ' ').trim() || undefined;
+/** One line of text; undefined when `text` is blank, or too long for a name or an address. */
+function normalizeLabel(text?: string | null): string | undefined {
+  return text && text.length <= MAX_PLACE_TEXT_LENGTH
+    ? text.replace(/\s+/g, ' ').trim() || undefined
+    : undefined;
 }
 
 /** Null without a Google Maps link, or without anything to call the place by. */
@@ -46,9 +56,11 @@ function createPlace(fields: PlaceFields): IntegrationItem | null {
   if (webUrl === null) {
     return null;
   }
-  const address = collapseWhitespace(fields.address);
+  const address = normalizeLabel(fields.address);
   const title =
-    collapseWhitespace(fields.name) ?? address ?? getLinkName(webUrl);
+    normalizeLabel(fields.name) ??
+    address ??
+    normalizeLabel(getLinkName(webUrl));
   if (title === undefined) {
     return null;
   }
@@ -61,6 +73,16 @@ function createPlace(fields: PlaceFields): IntegrationItem | null {
     detail: address === title ? undefined : address,
     webUrl,
   };
+}
+
+/** Whether an import or the form could have made `item`. */
+export function isPlaceValid(item: IntegrationItem): boolean {
+  const place = createPlace({ link: item.webUrl, name: item.title });
+  return (
+    (['id', 'kind', 'title', 'webUrl'] as const).every(
+      field => place?.[field] === item[field],
+    ) && normalizeLabel(item.detail) === item.detail
+  );
 }
 
 function parseFeature(feature: unknown): IntegrationItem | null {
@@ -85,12 +107,16 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseGeoJson(text: string): (IntegrationItem | null)[] {
+function* parseGeoJson(text: string): Iterable<IntegrationItem | null> {
   const collection = collectionSchema.safeParse(parseJson(text));
   if (!collection.success) {
     throw new ImportError('not_places', 'JSON has no features array');
   }
-  return collection.data.features.map(parseFeature);
+  const { features } = collection.data;
+  checkItemCount(features.length);
+  for (const feature of features) {
+    yield parseFeature(feature);
+  }
 }
 
 function isLinkColumn(name: string): boolean {
@@ -106,7 +132,7 @@ function findTitleIndex(header: string[]): number {
   return header.findIndex(name => name !== '' && !isLinkColumn(name));
 }
 
-function parseSavedList(text: string): (IntegrationItem | null)[] {
+function* parseSavedList(text: string): Iterable<IntegrationItem | null> {
   const table = parseCsvTable(text, cells => cells.some(isLinkColumn));
   if (!table) {
     throw new ImportError('not_places', 'no column named URL');
@@ -114,13 +140,15 @@ function parseSavedList(text: string): (IntegrationItem | null)[] {
   const { header, rows } = table;
   const linkIndex = header.findIndex(isLinkColumn);
   const titleIndex = findTitleIndex(header);
-  return rows.map(row =>
-    createPlace({ link: row[linkIndex], name: row[titleIndex] }),
-  );
+  for (const row of rows) {
+    yield createPlace({ link: row[linkIndex], name: row[titleIndex] });
+  }
 }
 
 /** Reads Takeout's Saved Places.json or a list's CSV, with null for each entry that is no place. */
-export function parsePlacesFile(text: string): (IntegrationItem | null)[] {
+export function parsePlacesFile(
+  text: string,
+): Iterable<IntegrationItem | null> {
   const content = text.trimStart();
   return JSON_START_PATTERN.test(content)
     ? parseGeoJson(content)

@@ -1,11 +1,12 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import React, { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import React from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
 import { t } from '../../i18n';
 import { DEFAULT_THEME, themeSchema } from '../../model/theme';
+import { useIsKeyboardShown } from '../../navigation/KeyboardInset';
 import { themeChanged } from '../../store/appearance/appearance-slices';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ThemePreview } from './components/ThemePreview';
@@ -13,14 +14,16 @@ import { ColorSection } from './sections/ColorSection';
 import { LayoutSection } from './sections/LayoutSection';
 import { ResultsSection } from './sections/ResultsSection';
 
-/** Below this height, in dp, a fixed preview would leave too little for the controls. */
-const MIN_HEIGHT_FOR_FIXED_PREVIEW = 600;
+/** Below this window height, in dp, a fixed preview would leave too little for the controls. */
+const MIN_HEIGHT_FOR_FIXED_PREVIEW = 720;
 
 export function AppearanceScreen(): React.JSX.Element {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const theme = useAppSelector(state => state.theme);
-  const [isPreviewFixed, setIsPreviewFixed] = useState(true);
+  const isPreviewFixed =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_PREVIEW;
+  const isKeyboardShown = useIsKeyboardShown();
   const isDefault = themeSchema
     .keyof()
     .options.every(name => theme[name] === DEFAULT_THEME[name]);
@@ -38,15 +41,8 @@ export function AppearanceScreen(): React.JSX.Element {
 
   return (
     <Screen title={t('appearance.title')} isScrollable={false}>
-      <View
-        className="flex-1 pt-1"
-        onLayout={({ nativeEvent }) =>
-          setIsPreviewFixed(
-            nativeEvent.layout.height >= MIN_HEIGHT_FOR_FIXED_PREVIEW,
-          )
-        }
-      >
-        {isPreviewFixed && (
+      <View className="flex-1 pt-1">
+        {isPreviewFixed && !isKeyboardShown && (
           <View className="px-3 pb-3">
             <ThemePreview />
           </View>

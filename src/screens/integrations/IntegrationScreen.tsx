@@ -47,12 +47,11 @@ export function IntegrationScreen(): React.JSX.Element {
       {/* The keyboard leaves room only for the form, or for the matches. */}
       {!isKeyboardShown && <IntegrationCard provider={provider} />}
       {provider.importType && (
-        <View className={isKeyboardShown && query !== '' ? 'hidden' : 'flex'}>
-          <AddItemsSection
-            providerId={provider.id}
-            importType={provider.importType}
-          />
-        </View>
+        <AddItemsSection
+          providerId={provider.id}
+          importType={provider.importType}
+          isCollapsed={isKeyboardShown}
+        />
       )}
       {itemCount === 0 ? (
         <NoItems state={state} />

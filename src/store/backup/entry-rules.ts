@@ -1,11 +1,18 @@
 import { PROVIDER_CATALOG } from '../../app-search/catalog';
 import {
+  findKeywordError,
   providerNameSchema,
   urlTemplateSchema,
 } from '../../app-search/provider-form';
 import type { EntryRules } from '../../backup/validation';
+import { createDetailsSchema } from '../../custom-shortcuts/details-schema';
 import { parseLink, parseWebAddress } from '../../custom-shortcuts/url-parsing';
 import { PROVIDERS } from '../../integrations/catalog';
+import { isForumValid } from '../../integrations/imports/forums';
+import { isPlaceValid } from '../../integrations/imports/places';
+
+const DETAILS_SCHEMA = createDetailsSchema();
+const ITEM_RULES = { forums: isForumValid, places: isPlaceValid };
 
 export const ENTRY_RULES: EntryRules = {
   // Whether an app handles the target is not checked: a new phone may get it later.
@@ -17,28 +24,31 @@ export const ENTRY_RULES: EntryRules = {
         return parseLink(target.url) === target.url;
       case 'url':
         return parseWebAddress(target.url) === target.url;
-      case 'intent': {
-        const { action, data, packageName } = target.intent;
-        return [action, data, packageName].some(Boolean);
-      }
+      case 'intent':
+        // Another app's picker may return an intent with any one field.
+        return Object.values(target.intent).some(Boolean);
       case 'task':
         return target.taskName !== '';
     }
   },
+
+  areKeywordsValid: keywords =>
+    DETAILS_SCHEMA.safeParse({
+      title: 'valid',
+      keywords: keywords.join(','),
+      icon: null,
+    }).success,
 
   isProviderValid: ({ id, name, urlTemplate }) =>
     !PROVIDER_CATALOG.some(entry => entry.id === id) &&
     providerNameSchema.safeParse(name).success &&
     urlTemplateSchema.safeParse(urlTemplate).data === urlTemplate,
 
+  isProviderOverrideValid: ({ keywords = [] }) =>
+    findKeywordError(keywords, []) === undefined,
+
   isImportValid({ id, items }) {
-    const provider = PROVIDERS.find(entry => entry.id === id);
-    return (
-      provider?.importType !== undefined &&
-      items.every(
-        ({ kind, webUrl }) =>
-          provider.itemKinds.includes(kind) && webUrl?.startsWith('https://'),
-      )
-    );
+    const importType = PROVIDERS.find(entry => entry.id === id)?.importType;
+    return importType !== undefined && items.every(ITEM_RULES[importType]);
   },
 };

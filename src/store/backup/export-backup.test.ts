@@ -1,6 +1,6 @@
 import { createContactRows } from '../../../test/fakes';
-import { createCustomShortcut } from '../../../test/support/backup';
 import { startBackupRuntime } from '../../../test/support/backup-runtime';
+import { createCustomShortcut } from '../../../test/support/custom-shortcuts';
 import { createLicense } from '../../../test/support/license';
 import { createRecentSearch } from '../../app-search/recent-searches';
 import { MAX_BACKUP_BYTES } from '../../backup/format';

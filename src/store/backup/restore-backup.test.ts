@@ -1,8 +1,6 @@
-import {
-  createBackupDocument,
-  createCustomShortcut,
-} from '../../../test/support/backup';
+import { createBackupDocument } from '../../../test/support/backup';
 import { startBackupRuntime } from '../../../test/support/backup-runtime';
+import { createCustomShortcut } from '../../../test/support/custom-shortcuts';
 import { MAX_BACKUP_BYTES } from '../../backup/format';
 import { DEFAULT_SETTINGS } from '../../model/settings';
 import { SOURCE_IDS } from '../../model/source';
@@ -43,6 +41,24 @@ test('shortcuts, pins and names made since the backup stay', async () => {
     hiddenIds: ['setting:wifi', 'setting:nfc'],
     overrides: [{ id: 'setting:sound', title: 'Volume', keywords: ['ring'] }],
   });
+});
+
+test('an item pinned since the backup is not hidden by it', async () => {
+  const { customizations } = await restoreOver({
+    customizations: {
+      pinnedIds: ['setting:nfc'],
+      hiddenIds: [],
+      overrides: [],
+    },
+  });
+  expect(customizations.hiddenIds).toEqual([]);
+});
+
+test('an empty list of added items connects no provider', async () => {
+  const { integrations } = await restoreOver({}, backup => {
+    backup.imports[0].items = [];
+  });
+  expect(integrations.connections).toEqual({});
 });
 
 test.each([

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createApp, createContactRows } from '../../../test/fakes';
 import { startBackupRuntime } from '../../../test/support/backup-runtime';
 import { createRecentSearch } from '../../app-search/recent-searches';
+import { forumEntrySchema } from '../../integrations/imports/forums';
 import { GLYPH_NAMES, TINT_NAMES } from '../../model/icon';
 import { DEFAULT_SETTINGS } from '../../model/settings';
 import { isTitleValid } from '../../model/shortcut-title';
@@ -64,12 +65,9 @@ const shortcut = createRecord({
   updatedAt: time,
 });
 
-const forum = createRecord({
-  id: fc.nat(9).map(key => `forum:${key}`),
-  kind: fc.constant('forum'),
-  title,
-  webUrl: fc.constant('https://www.reddit.com/r/gardening'),
-});
+const forum = fc
+  .nat(9)
+  .map(key => forumEntrySchema.parse({ names: `forum${key}` })[0]);
 
 const createEntries = (entry, minLength = 0) =>
   fc.uniqueArray(entry, { selector: ({ id }) => id, minLength, maxLength: 5 });

@@ -50,10 +50,12 @@ export function createUserSlices(
   data: UserData,
   now: number,
 ): Partial<RootState> {
-  // An integration shows its items only while it has a connection.
+  // Without a connection, the card of an integration with items would say Not connected.
   const connections = { ...state.integrations.connections };
-  for (const { id } of data.imports) {
-    connections[id] ??= { status: 'connected', lastSyncAt: now };
+  for (const { id, items } of data.imports) {
+    if (items.length > 0) {
+      connections[id] ??= { status: 'connected', lastSyncAt: now };
+    }
   }
   return {
     ...createReferenceSlices(state, data),

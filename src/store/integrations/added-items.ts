@@ -4,13 +4,16 @@ import {
   type ImportFailure,
 } from '../../integrations/imports/import-error';
 import {
+  checkItemCount,
   MAX_IMPORT_BYTES,
-  parseImportFile,
-} from '../../integrations/imports/parse-import-file';
+} from '../../integrations/imports/import-limits';
+import { parseImportFile } from '../../integrations/imports/parse-import-file';
 import { mergeItems } from '../../integrations/item-list';
 import { createItemShortcutId } from '../../integrations/item-shortcuts';
 import type { IntegrationItem } from '../../model/integration';
+import { runInSlices } from '../../search/sliced-task';
 import { getErrorCode } from '../../services/service-error';
+import { yieldToEventLoop } from '../../sources/yield-to-event-loop';
 import { deleteShortcut } from '../search/delete-shortcut';
 import type { AppThunk } from '../types';
 import { addedItemsChanged } from './integration-events';
@@ -73,15 +76,22 @@ export function importFile(
   id: string,
   importType: ImportType,
 ): AppThunk<Promise<ImportOutcome>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     try {
       const document = await services.documents.openDocument(MAX_IMPORT_BYTES);
-      if (!document) {
+      const parsedImport =
+        document &&
+        (await runInSlices(
+          parseImportFile(importType, document.text),
+          yieldToEventLoop,
+          () => false,
+        ));
+      if (!parsedImport) {
         return { type: 'cancelled' };
       }
-      const { items, skippedCount } = parseImportFile(
-        importType,
-        document.text,
+      const { items, skippedCount } = parsedImport;
+      checkItemCount(
+        mergeItems(selectAddedItems(getState(), id), items).length,
       );
       const addedCount = dispatch(addItems(id, items));
       return { type: 'imported', addedCount, skippedCount };

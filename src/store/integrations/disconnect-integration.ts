@@ -1,6 +1,7 @@
 import type { Provider } from '../../integrations/catalog';
 import { createItemShortcutId } from '../../integrations/item-shortcuts';
-import { createTokenRef } from '../../integrations/token-store';
+import { createTokenRef, removeToken } from '../../integrations/token-store';
+import { listReferencedIds } from '../../model/referenced-ids';
 import { createShortcutId } from '../../model/shortcut';
 import { sourceSwitched } from '../settings-slice';
 import { shortcutsRemoved } from '../shortcut-events';
@@ -12,12 +13,7 @@ import { runOperation } from './run-operation';
 function removeShortcutsByPrefix(idPrefix: string): AppThunk {
   return (dispatch, getState) => {
     const { customizations, usage } = getState();
-    const ids = [
-      ...customizations.pinnedIds,
-      ...customizations.hiddenIds,
-      ...customizations.overrides.map(({ id }) => id),
-      ...usage.records.map(({ id }) => id),
-    ];
+    const ids = listReferencedIds(customizations, usage);
     dispatch(shortcutsRemoved(ids.filter(id => id.startsWith(idPrefix))));
   };
 }
@@ -48,7 +44,7 @@ export function disconnectIntegration({
     dispatch(
       runOperation(id, 'disconnecting', async () => {
         if (route === 'server') {
-          await services.secretStore.removeSecret(createTokenRef(id));
+          await removeToken(services.secretStore, createTokenRef(id));
         }
         dispatch(integrationDisconnected(id));
         dispatch(removeShortcutsByPrefix(createItemShortcutId(id, '')));

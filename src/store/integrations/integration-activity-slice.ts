@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TimeContext } from '../../integrations/event-time';
 
 export interface Operation {
   type: 'connecting' | 'syncing' | 'disconnecting';
@@ -6,16 +7,17 @@ export interface Operation {
   startedAt: number;
 }
 
-interface IntegrationActivityState {
+interface ClockReading extends TimeContext {
+  /** The time, to the minute, that relative times count from. */
+  now: number;
+}
+
+interface IntegrationActivityState extends ClockReading {
   /** What runs now, by provider id. */
   operations: Partial<Record<string, Operation>>;
   lastAttemptAt: Partial<Record<string, number>>;
   /** The providers that the server has credentials for; null until it answers. */
   configuredIds: string[] | null;
-  /** The time, to the minute, that relative times are worded from. */
-  now: number;
-  /** Local midnight, which changes with the date and with the time zone. */
-  dayStart: number;
 }
 
 const initialState: IntegrationActivityState = {
@@ -24,6 +26,7 @@ const initialState: IntegrationActivityState = {
   configuredIds: null,
   now: 0,
   dayStart: 0,
+  is12HourClock: false,
 };
 
 export const integrationActivitySlice = createSlice({
@@ -44,10 +47,7 @@ export const integrationActivitySlice = createSlice({
     configuredProvidersLoaded(state, { payload }: PayloadAction<string[]>) {
       state.configuredIds = payload;
     },
-    clockRead(
-      state,
-      { payload }: PayloadAction<{ now: number; dayStart: number }>,
-    ) {
+    clockRead(state, { payload }: PayloadAction<ClockReading>) {
       Object.assign(state, payload);
     },
   },

@@ -36,6 +36,13 @@ export function selectAddedItems(
   return state.integrationItems.added[id] ?? NO_ITEMS;
 }
 
+export function selectSyncedItems(
+  state: RootState,
+  id: string,
+): readonly IntegrationItem[] {
+  return state.integrationItems.synced[id] ?? NO_ITEMS;
+}
+
 /** False where every item is added by hand, and once the token is rejected. */
 export function selectCanSync(state: RootState, provider: Provider): boolean {
   const connection = selectConnection(state, provider.id);
@@ -76,18 +83,25 @@ function createShortcutsSelector(
   return createSelector(
     [
       (state: RootState) => selectAddedItems(state, id),
-      (state: RootState) => state.integrationItems.synced[id] ?? NO_ITEMS,
+      (state: RootState) => selectSyncedItems(state, id),
       (state: RootState) => selectConnection(state, id)?.isStale ?? false,
       (state: RootState) =>
         hasEvents ? state.integrationActivity.dayStart : 0,
+      (state: RootState) =>
+        hasEvents && state.integrationActivity.is12HourClock,
       selectAppIconUri,
     ],
-    (addedItems, syncedItems, isStale, dayStart, appIconUri) => {
+    (addedItems, syncedItems, isStale, dayStart, is12HourClock, appIconUri) => {
       const items = mergeItems(addedItems, syncedItems);
       const icon = getProviderIcon(provider, appIconUri);
       return items.length === 0
         ? NO_SHORTCUTS
-        : createItemShortcuts(provider, items, { icon, isStale, dayStart });
+        : createItemShortcuts(provider, items, {
+            icon,
+            isStale,
+            dayStart,
+            is12HourClock,
+          });
     },
     // The default memoizer would keep the shortcuts of every earlier day.
     { memoize: lruMemoize },

@@ -28,7 +28,7 @@ export const integrationsSlice = createSlice({
       // Without `lastSyncAt` the account is overdue until a sync succeeds.
       connections[id] = { status: 'connected', tokenRef, isStale };
     },
-    /** A passing failure, such as a timeout, keeps the earlier status. */
+    /** A transient failure, such as a timeout, keeps the earlier status. */
     syncFailed(
       { connections },
       { payload }: PayloadAction<{ id: string; failure: SyncFailure }>,
@@ -53,9 +53,14 @@ export const integrationsSlice = createSlice({
         };
       })
       .addCase(addedItemsChanged, ({ connections }, { payload }) => {
-        const { id, now } = payload;
+        const { id, items, now } = payload;
         // A signed-in account's status and time describe its syncs.
-        if (connections[id]?.tokenRef === undefined) {
+        if (connections[id]?.tokenRef !== undefined) {
+          return;
+        }
+        if (items.length === 0) {
+          delete connections[id];
+        } else {
           connections[id] = { status: 'connected', lastSyncAt: now };
         }
       })

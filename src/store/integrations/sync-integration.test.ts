@@ -74,6 +74,36 @@ describe('token refresh', () => {
     expect(readToken(spotify).refreshToken).toBe('rotated');
   });
 
+  /** Rotates the token to `rotated` while the Keystore refuses one write. */
+  async function rotateWithFailedWrite() {
+    const spotify = await connectSpotify();
+    rejectFirstToken(spotify);
+    spotify.handlers.refreshToken = async () => {
+      spotify.failWith('refreshToken', 'token_rejected');
+      return { accessToken: 'new', refreshToken: 'rotated' };
+    };
+    jest
+      .spyOn(spotify.phone.services.secretStore, 'setSecret')
+      .mockRejectedValueOnce(new Error('Keystore is unavailable'));
+    expect(await spotify.sync()).toBe('device_error');
+    return spotify;
+  }
+
+  test('stores a rotated token on the next sync after a failed write', async () => {
+    const spotify = await rotateWithFailedWrite();
+    await spotify.sync();
+    expect(spotify.getStatus()).toBe('connected');
+    expect(readToken(spotify).refreshToken).toBe('rotated');
+  });
+
+  test('keeps an unwritten token out of the next connection', async () => {
+    const spotify = await rotateWithFailedWrite();
+    await spotify.disconnect();
+    spotify.setItems([]);
+    await spotify.connect();
+    expect(readToken(spotify).refreshToken).toBe('spotify-refresh-token');
+  });
+
   test('happens once before reauth', async () => {
     const spotify = await connectSpotify();
     spotify.failWith('listItems', 'token_rejected');

@@ -1,4 +1,6 @@
 import { type Provider, PROVIDERS } from '../../integrations/catalog';
+import type { ItemSnapshot } from '../../integrations/item-list';
+import { createItemShortcutId } from '../../integrations/item-shortcuts';
 import { fetchServerItems } from '../../integrations/server-items';
 import {
   classifyServerFailure,
@@ -6,15 +8,46 @@ import {
   type SyncFailure,
 } from '../../integrations/sync-failure';
 import { fetchTaskerItems } from '../../integrations/tasker-items';
+import type { IntegrationItem } from '../../model/integration';
+import { listReferencedIds } from '../../model/referenced-ids';
 import type { AppThunk, RootState } from '../types';
 import { syncSucceeded } from './integration-events';
-import { selectCanSync, selectConnection } from './integration-selectors';
+import {
+  selectCanSync,
+  selectConnection,
+  selectSyncedItems,
+} from './integration-selectors';
 import { syncFailed } from './integrations-slice';
 import { runOperation } from './run-operation';
 
 const SYNC_INTERVAL_MS = 12 * 60 * 60_000;
 /** Keyhop opens many times an hour, and a failing provider must not be asked each time. */
 const RETRY_INTERVAL_MS = 15 * 60_000;
+
+/**
+ * The stored items that the user pinned, edited or opened and that a truncated
+ * `snapshot` lacks, since their absence does not prove a deletion.
+ */
+function listRetainedItems(
+  state: RootState,
+  id: string,
+  snapshot: ItemSnapshot,
+): IntegrationItem[] {
+  // After a new sign-in, the stored items may be another account's.
+  const isFirstSync = selectConnection(state, id)?.lastSyncAt === undefined;
+  if (!snapshot.isTruncated || isFirstSync) {
+    return [];
+  }
+  const snapshotIds = new Set(snapshot.items.map(item => item.id));
+  const referencedIds = new Set(
+    listReferencedIds(state.customizations, state.usage),
+  );
+  return selectSyncedItems(state, id).filter(
+    item =>
+      !snapshotIds.has(item.id) &&
+      referencedIds.has(createItemShortcutId(id, item.id)),
+  );
+}
 
 /** Resolves to the failure, or to null after a success, a cancel or a duplicate call. */
 export function syncIntegration(
@@ -47,7 +80,10 @@ export function syncIntegration(
         dispatch(syncFailed({ id, failure: result }));
         return result;
       }
-      const items = Object.freeze(result.items);
+      const items = Object.freeze([
+        ...result.items,
+        ...listRetainedItems(getState(), id, result),
+      ]);
       const now = services.clock.now();
       dispatch(syncSucceeded({ ...result, id, items, now }));
       return null;

@@ -72,8 +72,10 @@ test('the background job stores new items before it resolves', async () => {
   expect(restarted.getTitles()).toEqual(['Morning Run']);
 });
 
-test('an event moves from tomorrow to today after midnight', async () => {
+/** A calendar at 23:00 with one event, at 14:00 on the next day. */
+async function watchCalendar(languageTag) {
   const calendar = await loadIntegration('google_calendar', {
+    deviceInfo: { languageTag },
     now: new Date(2027, 0, 15, 23).getTime(),
   });
   const startsAt = new Date(2027, 0, 16, 14).getTime();
@@ -88,9 +90,19 @@ test('an event moves from tomorrow to today after midnight', async () => {
     },
   ]);
   await calendar.connect();
-  await startWatching(calendar);
-  expect(calendar.getShortcuts()[0].subtitle).toBe('Tomorrow, 14:00');
+  return startWatching(calendar);
+}
 
+test.each([
+  ['en-US', 'Tomorrow, 2:00\u00A0PM'],
+  ['de-DE', 'Tomorrow, 14:00'],
+])('in the locale %s an event is at "%s"', async (languageTag, subtitle) => {
+  const calendar = await watchCalendar(languageTag);
+  expect(calendar.getShortcuts()[0].subtitle).toBe(subtitle);
+});
+
+test('an event moves from tomorrow to today after midnight', async () => {
+  const calendar = await watchCalendar('en-GB');
   await reopenAfter(calendar, 2 * HOUR_MS);
   expect(calendar.getShortcuts()[0].subtitle).toBe('Today, 14:00');
 });

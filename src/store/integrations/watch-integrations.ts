@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { has12HourClock } from '../../i18n/time-format';
 import type { Unsubscribe } from '../../services/subscription';
 import { runOnEachOpening } from '../foreground';
 import type { AppThunk } from '../types';
@@ -10,11 +11,14 @@ const CLOCK_INTERVAL_MS = 60_000;
 
 /** Keeps relative times current, and syncs what is overdue on opening and on reconnecting. */
 export function watchIntegrations(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { services: { clock, host, network } }) => {
+  return (dispatch, _getState, { services }) => {
+    const { clock, deviceInfo, host, network } = services;
+    const is12HourClock = has12HourClock(deviceInfo.languageTag);
+
     function readClock(): void {
       const now = clock.now();
       const dayStart = dayjs(now).startOf('day').valueOf();
-      dispatch(clockRead({ now, dayStart }));
+      dispatch(clockRead({ now, dayStart, is12HourClock }));
     }
 
     function syncOverdue(): void {

@@ -41,6 +41,15 @@ captureScreen(
   { phone: { wallpaperColor: null } },
 );
 
+captureScreen('appearance-keyboard', async (page, { phone }) => {
+  await openSettings(page, 'Appearance');
+  const field = page.getByLabel('Any colour, as a hex code');
+  await field.fill('#8E24AA');
+  await phone.update({ keyboardHeight: 280 });
+  await field.scrollIntoViewIfNeeded();
+  await expect(field).toBeInViewport();
+});
+
 for (const [name, theme] of Object.entries(EXTREME_THEMES)) {
   captureScreen(
     `theme-${name}-sheet`,

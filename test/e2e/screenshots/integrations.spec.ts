@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../../dev/stack';
+import { DEFAULT_SETTINGS } from '../../../src/model/settings';
 import {
   connectAccount,
   getCard,
@@ -72,6 +73,42 @@ captureScreen('integration-events', async page => {
   await connectAccount(page, 'Google Calendar');
   await openProvider(page, 'google_calendar');
   await expect(page.getByLabel(/^Filter \d+ items/)).toBeVisible();
+});
+
+captureScreen(
+  'integrations-connecting',
+  async page => {
+    await openIntegrations(page);
+    await pressButton(page, 'Connect Spotify');
+    await expect(getCard(page, 'spotify')).toContainText('Connecting');
+  },
+  {
+    slices: {
+      settings: { ...DEFAULT_SETTINGS, disabledSources: ['integration'] },
+    },
+  },
+);
+
+captureScreen('integration-truncated', async page => {
+  await openIntegrations(page);
+  await connectAccount(page, 'Spotify', 'Sam Lindqvist');
+  await openProvider(page, 'spotify');
+  await page.getByLabel(/^Filter [\d,]+ items/).fill('zzqq');
+  await expect(page.getByText('No matching items')).toBeVisible();
+});
+
+captureScreen('integration-empty', async page => {
+  await openIntegrations(page);
+  await connectAccount(page, 'Spotify', 'Noor Haddad');
+  await openProvider(page, 'spotify');
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+});
+
+captureScreen('integration-forum-form', async page => {
+  await openIntegrations(page);
+  await openProvider(page, 'reddit');
+  await page.getByRole('button', { name: 'Type forum names' }).click();
+  await expect(page.getByLabel('Forum names', { exact: true })).toBeVisible();
 });
 
 captureScreen('integration-not-configured', async page => {

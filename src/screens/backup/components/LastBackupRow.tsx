@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import Archive from 'lucide-react-native/icons/archive';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
@@ -7,8 +6,10 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
+import { useDateTimeFormat } from '../useDateTimeFormat';
 
 export function LastBackupRow(): React.JSX.Element {
+  const formatDateTime = useDateTimeFormat();
   const lastExportAt = useAppSelector(
     state => state.backupHistory.lastExportAt,
   );
@@ -24,7 +25,7 @@ export function LastBackupRow(): React.JSX.Element {
         <ListRow
           leading={<IconTile icon={ShieldCheck} tint="green" />}
           title={t('backup.lastBackup')}
-          subtitle={dayjs(lastExportAt).format(t('backup.dateTimeFormat'))}
+          subtitle={formatDateTime(lastExportAt)}
         />
       )}
     </View>

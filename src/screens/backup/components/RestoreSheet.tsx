@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import React from 'react';
 import { View } from 'react-native';
 import { countContents } from '../../../backup/count-contents';
@@ -8,6 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
 import type { PickedBackup } from '../../../store/backup/restore-backup';
 import { useAppSelector, useServices } from '../../../store/hooks';
+import { useDateTimeFormat } from '../useDateTimeFormat';
 import { ContentList } from './ContentList';
 
 interface RestoreSheetProps extends PickedBackup {
@@ -24,6 +24,7 @@ export function RestoreSheet({
   onConfirm,
   onClose,
 }: RestoreSheetProps): React.JSX.Element {
+  const formatDateTime = useDateTimeFormat();
   const { isBeta } = useServices().deviceInfo;
   const settings = useAppSelector(state => state.settings);
   const isKeptOff = (name: 'suggestionsOn' | 'crashReports'): boolean =>
@@ -46,7 +47,7 @@ export function RestoreSheet({
       </AppText>
       <AppText variant="caption" color="muted">
         {t('backup.review.savedAt', {
-          date: dayjs(backup.exportedAt).format(t('backup.dateTimeFormat')),
+          date: formatDateTime(backup.exportedAt),
         })}
       </AppText>
     </View>

@@ -8,6 +8,10 @@ import { Section } from '../../../components/Section';
 import { useToast } from '../../../components/ToastProvider';
 import { t } from '../../../i18n';
 import type { ImportType } from '../../../integrations/catalog';
+import {
+  MAX_ADDED_ITEM_COUNT,
+  MAX_IMPORT_MEGABYTES,
+} from '../../../integrations/imports/import-limits';
 import type { IntegrationItem } from '../../../model/integration';
 import { useAppDispatch, useEnvironment } from '../../../store/hooks';
 import { addItems, importFile } from '../../../store/integrations/added-items';
@@ -26,12 +30,15 @@ function describeAddition(addedCount: number, skippedCount = 0): string {
 interface AddItemsSectionProps {
   providerId: string;
   importType: ImportType;
+  /** Hides the rows, but never an open form. */
+  isCollapsed: boolean;
 }
 
 export function AddItemsSection({
   providerId,
   importType,
-}: AddItemsSectionProps): React.JSX.Element {
+  isCollapsed,
+}: AddItemsSectionProps): React.JSX.Element | null {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -55,7 +62,10 @@ export function AddItemsSection({
     } else if (outcome.type === 'failed') {
       const shouldRetry = await confirm({
         title: t('integrations.add.failedTitle'),
-        message: t(`integrations.add.failures.${outcome.failure}`),
+        message: t(`integrations.add.failures.${outcome.failure}`, {
+          megabytes: MAX_IMPORT_MEGABYTES,
+          maxCount: MAX_ADDED_ITEM_COUNT,
+        }),
         confirmLabel: t('integrations.add.chooseAnother'),
         cancelLabel: t('common.close'),
       });
@@ -71,6 +81,9 @@ export function AddItemsSection({
     setIsFormOpen(false);
   }
 
+  if (isCollapsed && !isFormOpen) {
+    return null;
+  }
   const importRow = {
     leading: <IconTile icon={FileUp} />,
     title: t(`integrations.${importType}.importTitle`),

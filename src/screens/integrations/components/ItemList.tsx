@@ -12,7 +12,10 @@ import type { IntegrationItem } from '../../../model/integration';
 import type { Shortcut } from '../../../model/shortcut';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { removeAddedItem } from '../../../store/integrations/added-items';
-import { selectAddedItems } from '../../../store/integrations/integration-selectors';
+import {
+  selectAddedItems,
+  selectSyncedItems,
+} from '../../../store/integrations/integration-selectors';
 import { launch } from '../../../store/search/launch';
 import { ShortcutSheet } from '../../search/components/ShortcutSheet';
 import { useLaunch } from '../../search/hooks/useLaunch';
@@ -39,16 +42,18 @@ export function ItemList({
   const addedItems = useAppSelector(state =>
     selectAddedItems(state, providerId),
   );
-  const addedItemsByShortcutId = useMemo(
-    () =>
-      new Map(
-        addedItems.map(item => [
-          createItemShortcutId(providerId, item.id),
-          item,
-        ]),
-      ),
-    [addedItems, providerId],
+  const syncedItems = useAppSelector(state =>
+    selectSyncedItems(state, providerId),
   );
+  // An item that the account has too would stay in the list, without its pin.
+  const removableItems = useMemo(() => {
+    const syncedIds = new Set(syncedItems.map(({ id }) => id));
+    return new Map(
+      addedItems
+        .filter(({ id }) => !syncedIds.has(id))
+        .map(item => [createItemShortcutId(providerId, item.id), item]),
+    );
+  }, [addedItems, syncedItems, providerId]);
 
   function handleRemove(item: IntegrationItem, title: string): void {
     const undo = dispatch(removeAddedItem(providerId, item));
@@ -60,7 +65,7 @@ export function ItemList({
 
   function renderRow(shortcut: Shortcut, index: number): React.JSX.Element {
     const { id, title, target } = shortcut;
-    const addedItem = addedItemsByShortcutId.get(id);
+    const removableItem = removableItems.get(id);
     return (
       <CardSegment
         isFirst={index === 0}
@@ -76,12 +81,12 @@ export function ItemList({
               onLongPress={() => setSheetShortcut(shortcut)}
             />
           </View>
-          {addedItem && (
+          {removableItem && (
             <IconButton
               icon={Trash}
               variant="muted"
               label={t('integrations.items.remove', { title })}
-              onPress={() => handleRemove(addedItem, title)}
+              onPress={() => handleRemove(removableItem, title)}
             />
           )}
         </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plug from 'lucide-react-native/icons/plug';
 import React from 'react';
@@ -11,6 +12,7 @@ interface NoItemsProps {
 
 /** Says why a provider has no items, and what brings them. */
 export function NoItems({ state }: NoItemsProps): React.JSX.Element | null {
+  const navigation = useNavigation();
   const { provider, status, isConfigured } = state;
   const { name, route } = provider;
   if (status === 'syncing') {
@@ -38,6 +40,10 @@ export function NoItems({ state }: NoItemsProps): React.JSX.Element | null {
       tint="gray"
       title={t('integrations.items.notConfiguredTitle')}
       message={t('integrations.items.notConfiguredMessage', { name })}
+      action={{
+        label: t('integrations.items.newShortcut'),
+        onPress: () => navigation.navigate('ShortcutEditor', {}),
+      }}
     />
   ) : (
     <EmptyState

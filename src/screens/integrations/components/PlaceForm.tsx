@@ -4,7 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 import { TextField } from '../../../components/TextField';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { t } from '../../../i18n';
-import { placeEntrySchema } from '../../../integrations/imports/places';
+import {
+  MAX_PLACE_TEXT_LENGTH,
+  placeEntrySchema,
+} from '../../../integrations/imports/places';
 import { EntryActions, type EntryFormProps } from './EntryActions';
 
 export function PlaceForm({
@@ -43,6 +46,7 @@ export function PlaceForm({
         hint={t('integrations.places.nameHint')}
         error={name.fieldState.error?.message}
         value={name.field.value}
+        maxLength={MAX_PLACE_TEXT_LENGTH}
         returnKeyType="done"
         onChangeText={name.field.onChange}
         onSubmitEditing={() => submitForm()}

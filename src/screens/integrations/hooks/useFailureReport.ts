@@ -1,12 +1,11 @@
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { useToast } from '../../../components/ToastProvider';
 import { t } from '../../../i18n';
-import { findProviderApp, type Provider } from '../../../integrations/catalog';
+import type { Provider } from '../../../integrations/catalog';
 import type { SyncFailure } from '../../../integrations/sync-failure';
 import { launchTarget } from '../../../launch/launch-target';
+import { TASKER_APP, TASKER_LISTING } from '../../../launch/tasker';
 import type { Services } from '../../../services';
-import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
-import { useAppSelector } from '../../../store/hooks';
 import { useLaunch } from '../../search/hooks/useLaunch';
 
 interface Remedy {
@@ -14,19 +13,12 @@ interface Remedy {
   open: (services: Services) => Promise<void>;
 }
 
-function getTaskerRemedy(
-  failure: SyncFailure,
-  packageName: string,
-): Remedy | null {
+function getTaskerRemedy(failure: SyncFailure): Remedy | null {
   switch (failure) {
     case 'tasker_missing':
       return {
         label: t('integrations.tasker.install'),
-        open: services =>
-          launchTarget(services, {
-            type: 'url',
-            url: `https://play.google.com/store/apps/details?id=${packageName}`,
-          }),
+        open: services => launchTarget(services, TASKER_LISTING),
       };
     case 'tasker_permission':
       return {
@@ -37,7 +29,7 @@ function getTaskerRemedy(
     case 'tasker_error':
       return {
         label: t('integrations.tasker.open'),
-        open: services => launchTarget(services, { type: 'app', packageName }),
+        open: services => launchTarget(services, TASKER_APP),
       };
     default:
       return null;
@@ -51,18 +43,14 @@ export function useFailureReport(
   const confirm = useConfirm();
   const showToast = useToast();
   const runLaunch = useLaunch();
-  const apps = useAppSelector(selectInstalledApps);
 
   return async failure => {
     if (failure === null) {
       return;
     }
-    const { name, packageNames } = provider;
+    const { name } = provider;
     const message = t(`integrations.failures.${failure}`, { name });
-    const remedy = getTaskerRemedy(
-      failure,
-      findProviderApp(provider, apps)?.packageName ?? packageNames[0],
-    );
+    const remedy = getTaskerRemedy(failure);
     if (!remedy) {
       showToast({ message });
       return;
