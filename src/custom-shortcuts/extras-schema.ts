@@ -4,7 +4,6 @@ import { createTextSchema } from './details-schema';
 import { MAX_URL_LENGTH } from './url-parsing';
 
 const MAX_KEY_LENGTH = 200;
-const MAX_FLOAT = 3.4028234663852886e38;
 const INTEGER_PATTERN = /^[+-]?\d+$/;
 const DECIMAL_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 
@@ -56,7 +55,7 @@ const extraSchema = z.discriminatedUnion('type', [
     type: z.literal('float'),
     value: createNumberSchema(
       DECIMAL_PATTERN,
-      z.number().min(-MAX_FLOAT).max(MAX_FLOAT),
+      z.number().refine(value => Number.isFinite(Math.fround(value))),
       t('shortcuts.errors.float'),
     ),
   }),

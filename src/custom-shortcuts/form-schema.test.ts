@@ -21,6 +21,57 @@ test('the name and the target report their errors together', () => {
   expect(listErrorPaths({ title: ' ' })).toEqual(['title', 'url']);
 });
 
+test.each(['   ', '\u200b', '\u3164 \u2060'])(
+  'the name %j counts as missing',
+  title => {
+    const values = { ...BLANK_FORM_VALUES, url: 'example.com', title };
+    expect(shortcutFormSchema.safeParse(values).error?.issues).toMatchObject([
+      { message: 'Enter a name' },
+    ]);
+  },
+);
+
+test('a pasted name becomes one line', () => {
+  const values = {
+    ...BLANK_FORM_VALUES,
+    url: 'example.com',
+    title: ' Leek\n soup',
+  };
+  expect(shortcutFormSchema.parse(values).title).toBe('Leek soup');
+});
+
+test.each([
+  ['Listen to this https://example.com/a?b=1', 'https://example.com/a?b=1'],
+  ['\u200ehttps://example.com', 'https://example.com'],
+  ['<https://example.com/a>', 'https://example.com/a'],
+  ['https://exa mple.com', undefined],
+])('the pasted text %j gives the web address %j', (url, expected) => {
+  expect(parseTarget({ ...BLANK_FORM_VALUES, url })?.url).toBe(expected);
+});
+
+test.each([
+  'JavaScript',
+  ' \tjava\nscript',
+  '\u0001javascript',
+  'FILE',
+  'intent',
+])('the scheme %j is refused in each field that takes a link', scheme => {
+  const url = `${scheme}://example.com/%0Aalert(1)`;
+  expect(listErrorPaths({ targetType: 'url', url })).toEqual(['url']);
+  expect(listErrorPaths({ targetType: 'deeplink', url })).toEqual(['url']);
+  expect(
+    listErrorPaths({ targetType: 'intent', action: 'a.B', data: url }),
+  ).toEqual(['data']);
+});
+
+test.each(['\u200bjavascript', '(file'])(
+  'a link found after %j is refused',
+  prefix => {
+    const url = `${prefix}://example.com/a`;
+    expect(listErrorPaths({ targetType: 'deeplink', url })).toEqual(['url']);
+  },
+);
+
 test('fields of other target types are ignored', () => {
   const extras = [{ key: '', type: 'int', value: 'x' }];
   expect(listErrorPaths({ url: 'example.com', extras })).toEqual([]);
@@ -42,7 +93,9 @@ test.each([
   ['string', ' a ', ' a '],
   ['boolean', 'true', true],
   ['int', ' -2147483648', -2147483648],
-  ['long', '2147483648', 2147483648],
+  ['int', '+2147483647', 2147483647],
+  ['long', '-9007199254740991', -9007199254740991],
+  ['float', '3.4028235e38', 3.4028235e38],
   ['float', '1,5', 1.5],
 ])('a %s extra reads %j', (type, value, expected) => {
   const target = parseTarget(createIntentValues({ key: 'k', type, value }));

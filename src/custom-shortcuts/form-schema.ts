@@ -10,6 +10,7 @@ import type {
   ShortcutFormValues,
   TargetValues,
 } from './form-values';
+import { extractPastedLink } from './shared-text';
 import { parseTemplateInput } from './template-inputs';
 import { TEMPLATE_IDS, TEMPLATES } from './templates';
 import { MAX_URL_LENGTH, parseLink, parseWebAddress } from './url-parsing';
@@ -47,8 +48,9 @@ const linkFormSchema = z
     linkApp: appSelection,
   })
   .transform(
-    ({ targetType: type, url: text, linkApp }, context): CustomTarget => {
-      if (!isTargetSafe({ type, url: text })) {
+    ({ targetType: type, url: input, linkApp }, context): CustomTarget => {
+      const text = extractPastedLink(input);
+      if (![input, text].every(url => isTargetSafe({ type, url }))) {
         return rejectField(context, 'url', t('common.launchFailure.refused'));
       }
       const url = type === 'url' ? parseWebAddress(text) : parseLink(text);

@@ -13,6 +13,7 @@ test.each([
   ['See (https://example.com/A_(b))', 'See', 'https://example.com/A_(b)'],
   ['Board: railapp://departures', 'Board', 'railapp://departures'],
   ['Visit www.example.com!', 'Visit', 'https://www.example.com'],
+  ['Link:https://example.com/a', 'Link', 'https://example.com/a'],
   ['spotify:collection', '', 'spotify:collection'],
   ['Note: no link here', 'Note: no link here', ''],
 ])('splits %j', (text, title, url) => {

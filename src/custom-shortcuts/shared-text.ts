@@ -46,14 +46,25 @@ function trimLinkEnd(link: string): string {
   return link.slice(0, end);
 }
 
-/** The link's text as it stands in `text`. A link on its own is taken whole. */
-function findLink(text: string): string | undefined {
-  if (!/\s/.test(text) && parseLink(text) !== null) {
-    return text;
-  }
+/** The first link among other text, as it stands in `text`. */
+function findEmbeddedLink(text: string): string | undefined {
   return EMBEDDED_LINK_PATTERNS.flatMap(pattern => pattern.exec(text) ?? [])
     .map(trimLinkEnd)
     .find(link => parseLink(link) !== null);
+}
+
+/** A link on its own is taken whole. In `Link:https://…`, the first word is a label. */
+function findLink(text: string): string | undefined {
+  const isWholeLink =
+    !/\s|^\w+:https?:\/\//i.test(text) && parseLink(text) !== null;
+  return isWholeLink ? text : findEmbeddedLink(text);
+}
+
+/** Drops the words around a pasted link. Text that begins as a link stays as it is. */
+export function extractPastedLink(input: string): string {
+  const text = input.trim();
+  const link = parseLink(text) === null ? findEmbeddedLink(text) : undefined;
+  return link === undefined || text.startsWith(link) ? text : link;
 }
 
 /** Splits what another app shared into a name and its first link. */

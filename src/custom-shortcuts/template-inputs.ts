@@ -6,18 +6,26 @@ const MAX_TIMER_MINUTES = MAX_TIMER_SECONDS / 60;
 /** `encodeURIComponent` throws on these. */
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
 /** Includes the direction marks around a number copied from Contacts. */
-const PHONE_SEPARATOR_PATTERN = /[\s().\u2010-\u2015\u202a-\u202e-]/g;
+const PHONE_SEPARATOR_PATTERN = /[\s()./\u2010-\u2015\p{Cf}-]/gu;
+const PROFILE_LINK_PATTERN =
+  /^(?:https?:\/\/)?[^\s/:]+\/([^\s/?#]+)\/?(?:\?|$)/;
+/** Without the @, the segment names a video or a page. */
+const CHANNEL_LINK_PATTERN = /youtube\.com\/(@[^\s/?#]+)/i;
 
 function findMatch(pattern: RegExp, text: string): string | null {
   return pattern.exec(text)?.[1] ?? null;
 }
 
-/** The text itself, or the first path segment of a pasted link, decoded. */
-function parseUsername(text: string): string | null {
-  const segment = findMatch(
-    /^(?:https?:\/\/)?[^\s/:]+\/([^\s/?#]+)\/?(?:\?|$)/,
-    text,
-  );
+/** Also drops the trunk prefix that follows a country code, as in `+44 (0)20`. */
+function removePhoneFormatting(text: string): string {
+  return text
+    .replace(/(\d\s?)\(0\)/, '$1')
+    .replace(PHONE_SEPARATOR_PATTERN, '');
+}
+
+/** The text itself, or the decoded path segment that `linkPattern` captures. */
+function parseUsername(linkPattern: RegExp, text: string): string | null {
+  const segment = findMatch(linkPattern, text);
   try {
     const name = segment === null ? text : decodeURIComponent(segment);
     return findMatch(/^@?([^\s/@:]+)$/, name);
@@ -28,7 +36,9 @@ function parseUsername(text: string): string | null {
 
 /** Gives 24-hour `H:MM`. */
 function parseTime(text: string): string | null {
-  const match = /^(\d{1,2})(?:[:.]([0-5]\d))?\s*(?:([ap])m)?$/i.exec(text);
+  const match = /^(\d{1,2})(?:[:.]([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(
+    text,
+  );
   if (!match) {
     return null;
   }
@@ -45,19 +55,16 @@ function parseTime(text: string): string | null {
 
 const INPUT_PARSERS = {
   address: text => text.replace(/\s+/g, ' '),
-  phone: text =>
-    findMatch(/^(\+?[\d*#]{2,20})$/, text.replace(PHONE_SEPARATOR_PATTERN, '')),
+  phone: text => findMatch(/^(\+?[\d*#]{2,20})$/, removePhoneFormatting(text)),
   internationalPhone: text =>
     findMatch(
       /^(\+[1-9]\d{6,14})$/,
-      text
-        .replace('(0)', '')
-        .replace(PHONE_SEPARATOR_PATTERN, '')
-        .replace(/^00/, '+'),
+      removePhoneFormatting(text).replace(/^00/, '+'),
     ),
   email: text =>
     z.email({ pattern: z.regexes.unicodeEmail }).safeParse(text).data ?? null,
-  username: parseUsername,
+  username: text => parseUsername(PROFILE_LINK_PATTERN, text),
+  youtubeChannel: text => parseUsername(CHANNEL_LINK_PATTERN, text),
   forum: text =>
     findMatch(/(?:^|\/)r\/(\w+)(?:[/?#]|$)/i, text) ??
     findMatch(/^(\w+)$/, text),

@@ -17,6 +17,8 @@ test('there are at least 12 templates', () => {
 test.each([
   ['transit', 'A&B #1 100%', 'https://www.google.com/maps/dir/?api=1&travelmode=transit&destination=A%26B%20%231%20100%25'],
   ['text', '+1 (415) 555-0134', 'smsto:%2B14155550134'],
+  ['text', '+44 (0)20 7946 0958', 'smsto:%2B442079460958'],
+  ['call', '\u2066030/123 456\u2069', 'tel:030123456'],
   ['call', '*135#', 'tel:*135%23'],
   ['email', 'a+b@example.com', 'mailto:a%2Bb@example.com'],
   ['whatsapp', '+44 (0)20 7946 0958', 'https://wa.me/442079460958'],
@@ -26,6 +28,7 @@ test.each([
   ['youtubePlaylist', 'https://youtube.com/watch?v=a&list=PL-a_1&si=2', 'https://www.youtube.com/playlist?list=PL-a_1'],
   ['youtubeChannel', 'café', 'https://www.youtube.com/@caf%C3%A9'],
   ['youtubeChannel', 'https://youtube.com/@caf%C3%A9?si=1', 'https://www.youtube.com/@caf%C3%A9'],
+  ['youtubeChannel', 'youtube.com/@nasa/videos', 'https://www.youtube.com/@nasa'],
   ['reddit', 'https://www.reddit.com/r/android/', 'https://www.reddit.com/r/android'],
   ['instagram', 'instagram.com/nasa/', 'https://www.instagram.com/nasa'],
   ['x', 'a?b', 'https://x.com/a%3Fb'],
@@ -38,6 +41,7 @@ test.each([
 test.each([
   ['timer', '25', [1500]],
   ['alarm', '7:30 pm', [19, 30]],
+  ['alarm', '7 p.m.', [19, 0]],
   ['alarm', '12 AM', [0, 0]],
   ['alarm', '06.05', [6, 5]],
 ])('%s passes %j as extras', (id, input, expected) => {
@@ -56,6 +60,8 @@ test.each([
   ['instagram', 'https://instagram.com'],
   ['github', 'github.com/100%'],
   ['spotifyPlaylist', 'Liked songs'],
+  ['youtubeChannel', 'https://youtu.be/dQw4w9WgXcQ'],
+  ['youtubeChannel', 'https://www.youtube.com/watch?v=dQw4w9WgXcQ'],
   ['timer', '0'],
   ['timer', '1441'],
   ['alarm', '24:00'],

@@ -78,7 +78,7 @@ export const TEMPLATES: Record<TemplateId, Template> = {
   telegram: defineLink('username', ['message-circle', 'teal'], 'org.telegram.messenger', 'https://t.me/'),
   spotifyPlaylist: defineLink('spotifyPlaylist', ['music', 'green'], 'com.spotify.music', 'https://open.spotify.com/playlist/'),
   youtubePlaylist: defineLink('youtubePlaylist', ['film', 'red'], YOUTUBE_PACKAGE_NAME, 'https://www.youtube.com/playlist?list='),
-  youtubeChannel: defineLink('username', ['video', 'red'], YOUTUBE_PACKAGE_NAME, 'https://www.youtube.com/@'),
+  youtubeChannel: defineLink('youtubeChannel', ['video', 'red'], YOUTUBE_PACKAGE_NAME, 'https://www.youtube.com/@'),
   reddit: defineLink('forum', ['users', 'orange'], 'com.reddit.frontpage', 'https://www.reddit.com/r/'),
   instagram: defineLink('username', ['camera', 'pink'], 'com.instagram.android', 'https://www.instagram.com/'),
   x: defineLink('username', ['user', 'gray'], 'com.twitter.android', 'https://x.com/'),

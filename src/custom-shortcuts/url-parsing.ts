@@ -6,6 +6,9 @@ const HOST_AND_PORT_PATTERN = /^(localhost|[^:/.]+\.[^:/]+):\d+([/?#]|$)/i;
 /** Without a scheme, only a dotted name or `localhost` counts as a host. */
 const BARE_HOST_PATTERN =
   /^(localhost|[^@:/?#.]+(\.[^@:/?#.]+)+)(:\d+)?([/?#]|$)/i;
+/** Devices on a local network rarely have a certificate. */
+const LOCAL_HOST_PATTERN =
+  /^(localhost|\d+(\.\d+){3}|[^:/?#]+\.local)([:/?#]|$)/i;
 /** `URL` repairs missing slashes and backslashes, and Android does not. */
 const WEB_AUTHORITY_PATTERN = /^https?:\/\/[^\s/\\?#]+([/?#]|$)/i;
 
@@ -38,7 +41,8 @@ export function parseWebAddress(input: string): string | null {
     return null;
   }
   const isBareHost = !hasScheme(text) && BARE_HOST_PATTERN.test(text);
-  const url = isBareHost ? `https://${text}` : text;
+  const defaultScheme = LOCAL_HOST_PATTERN.test(text) ? 'http' : 'https';
+  const url = isBareHost ? `${defaultScheme}://${text}` : text;
   return WEB_AUTHORITY_PATTERN.test(url) ? normalizeUrl(url) : null;
 }
 

@@ -1,8 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createApp, TASKER_PACKAGE_NAME } from '../fakes';
-import { createCustomShortcut } from '../support/custom-shortcuts';
 import {
-  answerDialog,
+  launchTopResult,
   listRowTitles,
   openTab,
   pressControl,
@@ -11,9 +10,12 @@ import {
 } from '../support/render-app';
 import {
   fillField,
+  listStoredShortcuts,
   openNewShortcut,
+  openStoredShortcut,
   readStoredSlice,
   saveShortcut,
+  WIKI,
 } from '../support/shortcut-editor';
 
 const CLOCK = createApp('Clock', 'com.example.clock');
@@ -22,18 +24,6 @@ const STOPWATCH = {
   className: 'com.example.clock.Stopwatch',
   label: 'Stopwatch',
 };
-const WIKI = createCustomShortcut('Team wiki');
-
-function listStored(phone) {
-  return readStoredSlice(phone, 'customShortcuts')?.shortcuts ?? [];
-}
-
-async function openStoredShortcut() {
-  const phone = await startApp({}, { customShortcuts: { shortcuts: [WIKI] } });
-  await openTab('Shortcuts');
-  await pressControl(/^Team wiki/);
-  return phone;
-}
 
 test('a link without an app blocks Save until it changes', async () => {
   const phone = await startApp();
@@ -42,7 +32,7 @@ test('a link without an app blocks Save until it changes', async () => {
   await fillField('Link', 'railapp://departures');
   await pressControl('Save');
   await screen.findByText('No app can open this');
-  expect(listStored(phone)).toEqual([]);
+  expect(listStoredShortcuts(phone)).toEqual([]);
 
   await fillField('Link', 'geo:0,0');
   expect(screen.queryByText('No app can open this')).toBeNull();
@@ -70,7 +60,7 @@ test('an app and its activity give the target, the name and the icon', async () 
   await pressControl(/^Stopwatch/);
   await saveShortcut(phone);
   const { packageName, className } = STOPWATCH;
-  expect(listStored(phone)).toMatchObject([
+  expect(listStoredShortcuts(phone)).toMatchObject([
     {
       title: 'Stopwatch',
       icon: { type: 'app', packageName },
@@ -89,7 +79,7 @@ test('an intent keeps the type of its extra', async () => {
   await pressControl('Int', 'radio');
   await fillField('Value', '42');
   await saveShortcut(phone);
-  expect(listStored(phone)[0].target.intent).toEqual({
+  expect(listStoredShortcuts(phone)[0].target.intent).toEqual({
     action: 'com.example.COUNT',
     extras: [{ key: 'total', type: 'int', value: 42 }],
   });
@@ -114,7 +104,7 @@ test('the task picker leads from a missing Tasker to its tasks', async () => {
   await act(async () => phone.returnToApp());
   await pressControl('Lights off');
   await saveShortcut(phone);
-  expect(listStored(phone)[0].target).toEqual({
+  expect(listStoredShortcuts(phone)[0].target).toEqual({
     type: 'task',
     taskName: 'Lights off',
   });
@@ -127,7 +117,7 @@ test('a template needs only its one field', async () => {
   await pressControl(/^Text a number/);
   await fillField('Phone number', '555 0134');
   await saveShortcut(phone);
-  expect(listStored(phone)).toMatchObject([
+  expect(listStoredShortcuts(phone)).toMatchObject([
     { title: 'Text 5550134', target: { intent: { data: 'smsto:5550134' } } },
   ]);
 });
@@ -143,7 +133,7 @@ test("another app's shortcut is stored with the source widget", async () => {
   await pressControl('From another app');
   await pressControl(/^Stopwatch/);
   await saveShortcut(phone);
-  expect(listStored(phone)).toMatchObject([
+  expect(listStoredShortcuts(phone)).toMatchObject([
     {
       id: expect.stringMatching(/^widget:/),
       source: 'widget',
@@ -180,7 +170,7 @@ test('an edit keeps the id and the creation time', async () => {
   await fillField('Name', 'Handbook');
   await fillField('Keywords', 'docs, help');
   await saveShortcut(phone);
-  expect(listStored(phone)).toEqual([
+  expect(listStoredShortcuts(phone)).toEqual([
     {
       ...WIKI,
       title: 'Handbook',
@@ -190,16 +180,13 @@ test('an edit keeps the id and the creation time', async () => {
   ]);
 });
 
-test('leaving with changes asks first', async () => {
-  await openStoredShortcut();
-  await fillField('Name', 'Handbook');
-  await pressControl('Back');
-  await answerDialog('Keep editing');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Handbook');
-
-  await pressControl('Back');
-  await answerDialog('Discard');
-  await waitFor(() => expect(listRowTitles()[0]).toBe('Team wiki'));
+test('an edit counts as later although the clock was set back', async () => {
+  const stored = { ...WIKI, updatedAt: Date.UTC(2040, 0) };
+  const phone = await openStoredShortcut(stored);
+  await saveShortcut(phone);
+  expect(listStoredShortcuts(phone)[0].updatedAt).toBeGreaterThan(
+    stored.updatedAt,
+  );
 });
 
 test('a failed write keeps the form, and a retry stores one shortcut', async () => {
@@ -213,13 +200,91 @@ test('a failed write keeps the form, and a retry stores one shortcut', async () 
 
   await updatePhone(phone, { storageFailure: null });
   await saveShortcut(phone);
-  expect(listStored(phone)).toHaveLength(1);
+  expect(listStoredShortcuts(phone)).toHaveLength(1);
 });
 
-test('Delete offers Undo', async () => {
-  const phone = await openStoredShortcut();
+test('two presses of Save store one shortcut', async () => {
+  const phone = await startApp();
+  await openNewShortcut();
+  await fillField('Name', 'Example');
+  await fillField('Web address', 'example.com');
+  // Both arrive before the render that disables the button.
+  const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
+  await act(async () => {
+    onClick();
+    onClick();
+  });
+  await screen.findByText('Example saved');
+  expect(listStoredShortcuts(phone)).toHaveLength(1);
+  expect(screen.getByLabelText('Filter shortcuts')).toBeOnTheScreen();
+});
+
+test('trying the other types changes nothing in a stored intent', async () => {
+  const intent = {
+    action: 'com.example.LAP',
+    data: 'clock://lap',
+    mimeType: 'text/plain',
+    packageName: CLOCK.packageName,
+    className: STOPWATCH.className,
+    categories: ['com.example.FAST'],
+    extras: [
+      { key: 'isOn', type: 'boolean', value: true },
+      { key: 'id', type: 'long', value: Number.MAX_SAFE_INTEGER },
+    ],
+  };
+  const stored = { ...WIKI, target: { type: 'intent', intent } };
+  const phone = await openStoredShortcut(stored, { apps: [CLOCK] });
+  for (const type of ['App', 'Deep link', 'Web page', 'Task', 'Intent']) {
+    await pressControl(type, 'radio');
+  }
+  await saveShortcut(phone);
+  expect(listStoredShortcuts(phone)).toEqual([
+    { ...stored, updatedAt: phone.state.now },
+  ]);
+});
+
+test('an app with two launcher icons keeps the chosen one', async () => {
+  const stopwatch = { ...CLOCK, ...STOPWATCH };
+  const phone = await startApp({ apps: [CLOCK, stopwatch] });
+  await openNewShortcut('App');
+  await pressControl(/Choose an app/);
+  await pressControl('Stopwatch');
+  expect(
+    screen.getByRole('button', { name: /^App.*Stopwatch/ }),
+  ).toBeOnTheScreen();
+
+  await saveShortcut(phone);
+  expect(listStoredShortcuts(phone)[0].target.className).toBe(
+    STOPWATCH.className,
+  );
+});
+
+test('a new shortcut shows in a list that was filtered', async () => {
+  const phone = await startApp();
+  await openTab('Shortcuts');
+  await fillField('Filter shortcuts', 'bluetooth');
+  await openNewShortcut();
+  await fillField('Name', 'Example');
+  await fillField('Web address', 'example.com');
+  await saveShortcut(phone);
+  expect(listRowTitles()[0]).toBe('Example');
+});
+
+test('Undo brings a deleted shortcut back with its pin and ranking', async () => {
+  const phone = await startApp({}, { customShortcuts: { shortcuts: [WIKI] } });
+  await launchTopResult(phone, 'team wiki');
+  await openTab('Shortcuts');
+  await pressControl(/^Team wiki/);
+  await pressControl(/^Pin/, 'switch');
+  await fillField('Name', 'Unsaved');
+  const readSlices = () =>
+    ['customShortcuts', 'customizations', 'usage'].map(name =>
+      readStoredSlice(phone, name),
+    );
+  const expectedSlices = readSlices();
   await pressControl('Delete shortcut');
-  await waitFor(() => expect(listStored(phone)).toEqual([]));
+  await waitFor(() => expect(listStoredShortcuts(phone)).toEqual([]));
+
   await pressControl('Undo');
-  await waitFor(() => expect(listStored(phone)).toEqual([WIKI]));
+  await waitFor(() => expect(readSlices()).toEqual(expectedSlices));
 });

@@ -138,10 +138,8 @@ test('the editor pins and hides at once', async () => {
   );
 });
 
-test('the editor says when its shortcut is gone', async () => {
-  const phone = await openShortcuts();
-  await pressControl(/^Duolingo/);
-  await screen.findByLabelText('Name');
-  await updatePhone(phone, { apps: [] });
-  expect(await screen.findByText('This shortcut is gone')).toBeOnTheScreen();
+test('the filter finds hidden shortcuts', async () => {
+  await openShortcuts({ hiddenIds: [DUOLINGO_ID] });
+  await fillField('Filter shortcuts', 'duolingo');
+  await waitFor(() => expect(listRowTitles()).toEqual(['Duolingo']));
 });

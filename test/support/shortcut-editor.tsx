@@ -1,5 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressControl, waitUntilIndexed } from './render-app';
+import { createCustomShortcut } from './custom-shortcuts';
+import {
+  openTab,
+  pressControl,
+  startApp,
+  waitUntilIndexed,
+} from './render-app';
+
+export const WIKI = createCustomShortcut('Team wiki');
+
+export async function openStoredShortcut(shortcut = WIKI, phoneState = {}) {
+  const phone = await startApp(phoneState, {
+    customShortcuts: { shortcuts: [shortcut] },
+  });
+  await openTab('Shortcuts');
+  await pressControl(new RegExp(`^${shortcut.title}`));
+  await screen.findByLabelText('Name');
+  return phone;
+}
 
 export async function openNewShortcut(targetType?) {
   await openTab('Shortcuts');
@@ -23,4 +41,8 @@ export async function saveShortcut(phone) {
 
 export function readStoredSlice(phone, name) {
   return JSON.parse(phone.state.storage[`persist:${name}`] ?? '{}').state;
+}
+
+export function listStoredShortcuts(phone) {
+  return readStoredSlice(phone, 'customShortcuts')?.shortcuts ?? [];
 }

@@ -60,7 +60,8 @@ export function CustomEditor(props: CustomEditorProps): React.JSX.Element {
     defaultValues,
     resolver: zodResolver(shortcutFormSchema),
   });
-  const closeEditor = useDiscardGuard(form.formState.isDirty);
+  const hasSharedLink = props.shared !== undefined && defaultValues.url !== '';
+  const closeEditor = useDiscardGuard(form.formState.isDirty || hasSharedLink);
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
 
   return (

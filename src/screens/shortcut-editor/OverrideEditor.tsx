@@ -6,15 +6,17 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { formatKeywords, parseKeywords } from '../../components/KeywordField';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/ToastProvider';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { createDetailsSchema } from '../../custom-shortcuts/details-schema';
 import type { DetailValues } from '../../custom-shortcuts/form-values';
 import { t } from '../../i18n';
 import type { Shortcut, ShortcutOverride } from '../../model/shortcut';
+import { normalizeTitle } from '../../model/shortcut-title';
 import { selectOverride } from '../../store/custom-shortcuts/custom-shortcut-selectors';
 import { saveOverride } from '../../store/custom-shortcuts/save-shortcut';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import { RemovalBanner } from './components/RemovalBanner';
+import { useSaveAndClose } from './hooks/useSaveAndClose';
 import { DetailsSection } from './sections/DetailsSection';
 import { PreviewSection } from './sections/PreviewSection';
 import { VisibilitySection } from './sections/VisibilitySection';
@@ -35,12 +37,12 @@ function toOverride(
   original: Shortcut,
   values: DetailValues,
 ): ShortcutOverride {
-  const title = values.title.trim();
+  const title = normalizeTitle(values.title);
   const keywords = parseKeywords(values.keywords);
   const originalKeywords = parseKeywords(formatKeywords(original.keywords));
   return {
     id: original.id,
-    title: title === original.title.trim() ? undefined : title,
+    title: title === normalizeTitle(original.title) ? undefined : title,
     keywords: isEqual(keywords, originalKeywords) ? undefined : keywords,
     icon: values.icon ?? undefined,
   };
@@ -48,20 +50,21 @@ function toOverride(
 
 interface OverrideEditorProps {
   original: Shortcut;
+  /** Whether its source has dropped `original` since the editor opened. */
+  isAbsent: boolean;
 }
 
 /** Changes the name, icon and keywords of a shortcut that another source owns. */
 export function OverrideEditor({
   original,
+  isAbsent,
 }: OverrideEditorProps): React.JSX.Element {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
   const override = useAppSelector(state => selectOverride(state, original.id));
   const form = useForm({
     defaultValues: toValues(original, override),
     resolver: zodResolver(createDetailsSchema(original.title)),
   });
-  const closeEditor = useDiscardGuard(form.formState.isDirty);
+  const saveAndClose = useSaveAndClose(useDiscardGuard(form.formState.isDirty));
   const changes = useWatch({
     control: form.control,
     compute: (values: DetailValues) => toOverride(original, values),
@@ -69,13 +72,9 @@ export function OverrideEditor({
   const isRenamed = changes.title !== undefined;
   const canReset = isRenamed || Boolean(changes.keywords ?? changes.icon);
 
-  const handleSave = form.handleSubmit(async values => {
-    if (await dispatch(saveOverride(toOverride(original, values)))) {
-      closeEditor();
-    } else {
-      showToast({ message: t('shortcuts.editor.saveFailed') });
-    }
-  });
+  const handleSave = form.handleSubmit(values =>
+    saveAndClose(saveOverride(toOverride(original, values)), values.title),
+  );
 
   return (
     <FormProvider {...form}>
@@ -89,6 +88,9 @@ export function OverrideEditor({
           />
         }
       >
+        {isAbsent && (
+          <RemovalBanner message={t('shortcuts.editor.absentMessage')} />
+        )}
         <PreviewSection
           shortcut={original}
           defaultIconLabel={t('shortcuts.icon.original')}

@@ -4,7 +4,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import React, { useMemo } from 'react';
+import React, { useMemo, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
@@ -29,6 +29,15 @@ function useOriginalShortcut(id: string | undefined): Shortcut | undefined {
     () => shortcuts?.find(shortcut => shortcut.id === id),
     [id, shortcuts],
   );
+}
+
+/** The first defined `value`, so that a change in the store never replaces an open form. */
+function useSnapshot<Value>(value: Value | undefined): Value | undefined {
+  const [snapshot, setSnapshot] = useState(value);
+  if (snapshot === undefined && value !== undefined) {
+    setSnapshot(value);
+  }
+  return snapshot;
 }
 
 function MissingShortcut(): React.JSX.Element {
@@ -56,16 +65,18 @@ function MissingShortcut(): React.JSX.Element {
 export function ShortcutEditorScreen(): React.JSX.Element {
   const { shortcutId, shared } =
     useRoute<RouteProp<RootRoutes, 'ShortcutEditor'>>().params;
-  const stored = useAppSelector(state =>
+  const currentStored = useAppSelector(state =>
     selectStoredShortcut(state, shortcutId),
   );
-  const original = useOriginalShortcut(shortcutId);
+  const currentOriginal = useOriginalShortcut(shortcutId);
+  const stored = useSnapshot(currentStored);
+  const original = useSnapshot(currentOriginal);
 
   if (shortcutId === undefined || stored) {
     return <CustomEditor stored={stored} shared={shared} />;
   }
   return original ? (
-    <OverrideEditor original={original} />
+    <OverrideEditor original={original} isAbsent={!currentOriginal} />
   ) : (
     <MissingShortcut />
   );

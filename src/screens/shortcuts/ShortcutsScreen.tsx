@@ -8,17 +8,22 @@ import { ChipRow, ChoiceChip } from '../../components/Chip';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { t } from '../../i18n';
 import type { SourceId } from '../../model/source';
 import { selectIsIndexing } from '../../store/search/ranking-selectors';
 import { ShortcutList } from './components/ShortcutList';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
-import { useIsNarrow } from '../../components/useIsNarrow';
 import { useShortcutSections } from './hooks/useShortcutSections';
 import { toListEntries } from './shortcut-sections';
 
-function NewShortcutButton(): React.JSX.Element {
-  const navigation = useNavigation();
+interface NewShortcutButtonProps {
+  onPress: () => void;
+}
+
+function NewShortcutButton({
+  onPress,
+}: NewShortcutButtonProps): React.JSX.Element {
   const isNarrow = useIsNarrow();
   const fullLabel = t('shortcuts.list.newShortcut');
   return (
@@ -27,12 +32,13 @@ function NewShortcutButton(): React.JSX.Element {
       icon={Plus}
       label={isNarrow ? t('shortcuts.list.newShortcutShort') : fullLabel}
       accessibilityLabel={fullLabel}
-      onPress={() => navigation.navigate('ShortcutEditor', {})}
+      onPress={onPress}
     />
   );
 }
 
 export function ShortcutsScreen(): React.JSX.Element {
+  const navigation = useNavigation();
   const [text, setText] = useState('');
   const [chosenSource, setChosenSource] = useState<SourceId>();
   const query = useDeferredValue(text);
@@ -51,13 +57,21 @@ export function ShortcutsScreen(): React.JSX.Element {
     setChosenSource(undefined);
   }
 
+  function handleNewShortcut(): void {
+    // A filter would hide the new shortcut on return.
+    handleShowAll();
+    navigation.navigate('ShortcutEditor', {});
+  }
+
   const emptyState = isIndexing ? (
     <LoadingState message={t('shortcuts.list.loading')} />
   ) : (
     <EmptyState
       icon={SearchX}
       title={t('shortcuts.list.emptyTitle')}
-      message={t('shortcuts.list.emptyMessage')}
+      message={t(
+        `shortcuts.list.${chosenSection ? 'emptySourceMessage' : 'emptyMessage'}`,
+      )}
       action={{ label: t('shortcuts.list.showAll'), onPress: handleShowAll }}
     />
   );
@@ -67,7 +81,7 @@ export function ShortcutsScreen(): React.JSX.Element {
       isTab
       isScrollable={false}
       title={t('common.tabs.Shortcuts')}
-      headerAction={<NewShortcutButton />}
+      headerAction={<NewShortcutButton onPress={handleNewShortcut} />}
     >
       <View className="px-3 py-1">
         <SearchField

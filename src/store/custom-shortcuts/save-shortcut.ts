@@ -7,7 +7,10 @@ import {
 import { overrideSaved } from '../search/customizations-slice';
 import { shortcutsRemoved } from '../shortcut-events';
 import type { AppThunk } from '../types';
-import { selectOverride } from './custom-shortcut-selectors';
+import {
+  selectOverride,
+  selectStoredShortcut,
+} from './custom-shortcut-selectors';
 import { customShortcutSaved } from './custom-shortcuts-slice';
 
 type ShortcutDraft = Omit<CustomShortcut, 'id' | 'createdAt' | 'updatedAt'>;
@@ -27,20 +30,25 @@ function commitChange(
   };
 }
 
-/** Replaces `stored`, or adds a shortcut without it. Resolves to whether it is on disk. */
+/**
+ * Saves under the id of `stored`, even if that is deleted by now, or else under a new id.
+ * Resolves to whether it is on disk.
+ */
 export function saveCustomShortcut(
   draft: ShortcutDraft,
   stored: CustomShortcut | undefined,
 ): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, { services }) => {
-    const updatedAt = services.clock.now();
-    const source = stored?.source ?? draft.source;
-    const id = stored?.id ?? createShortcutId(source, nanoid());
-    const createdAt = stored?.createdAt ?? updatedAt;
+  return (dispatch, getState, { services }) => {
+    const id = stored?.id ?? createShortcutId(draft.source, nanoid());
+    const previous = selectStoredShortcut(getState(), id);
+    const now = services.clock.now();
+    const createdAt = stored?.createdAt ?? now;
+    // Restore keeps the later version, so an edit must be later even after a clock change.
+    const updatedAt = Math.max(now, (previous?.updatedAt ?? 0) + 1);
     return dispatch(
       commitChange(
-        customShortcutSaved({ ...draft, id, source, createdAt, updatedAt }),
-        stored ? customShortcutSaved(stored) : shortcutsRemoved([id]),
+        customShortcutSaved({ ...draft, id, createdAt, updatedAt }),
+        previous ? customShortcutSaved(previous) : shortcutsRemoved([id]),
       ),
     );
   };

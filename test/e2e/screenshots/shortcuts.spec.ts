@@ -38,7 +38,7 @@ function capture(
   name: string,
   navigate: (page: Page) => Promise<unknown>,
   expectedText: string,
-  phone = {},
+  options = {},
 ) {
   captureScreen(
     name,
@@ -49,7 +49,7 @@ function capture(
         page.getByText(expectedText).filter({ visible: true }).first(),
       ).toBeInViewport();
     },
-    { slices, phone },
+    { slices, ...options },
   );
 }
 
@@ -104,6 +104,17 @@ capture(
   'No app can open this',
 );
 capture(
+  'editor-keyboard',
+  async page => {
+    await pressButton(page, 'New shortcut');
+    await page.getByLabel('Name', { exact: true }).fill('Team wiki');
+    await page.getByLabel('Web address').fill('wiki');
+    await pressButton(page, 'Save');
+  },
+  'Enter a web address',
+  { parameters: { keyboard: 1 } },
+);
+capture(
   'editor-intent',
   async page => {
     await startShortcut(page, 'Intent');
@@ -152,15 +163,14 @@ capture(
   'Battery usage',
 );
 capture('editor-tasks', openTasks, 'Good night', {
-  permissions: { tasker: 'granted' },
+  phone: { permissions: { tasker: 'granted' } },
 });
 capture('editor-tasks-permission', openTasks, 'Needs permission');
 capture('editor-tasks-missing', openTasks, 'Tasker is not installed', {
-  apps: [],
+  phone: { apps: [] },
 });
 capture('editor-tasks-access', openTasks, 'Allow External Access', {
-  permissions: { tasker: 'granted' },
-  isTaskerAccessOn: false,
+  phone: { permissions: { tasker: 'granted' }, isTaskerAccessOn: false },
 });
 capture(
   'editor-app-shortcuts',
@@ -172,3 +182,11 @@ capture(
   page => pressButtons(page, 'New shortcut', 'From another app', /^Directions/),
   'Directions to work',
 );
+
+captureScreen('editor-removed', async (page, { phone }) => {
+  await page.getByRole('tab', { name: 'Shortcuts' }).click();
+  await pressButton(page, /^1Password/);
+  await page.getByLabel('Name', { exact: true }).fill('Passwords');
+  await phone.update({ apps: [] });
+  await expect(page.getByText('This shortcut is gone')).toBeInViewport();
+});

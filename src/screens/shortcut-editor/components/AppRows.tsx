@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ShortcutIcon } from '../../../components/ShortcutIcon';
 import type { AppSelection } from '../../../custom-shortcuts/form-values';
 import { t } from '../../../i18n';
+import type { InstalledApp } from '../../../services/apps';
 import { createAppIcon, findApp } from '../../../sources/app-source';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
 import { useAppSelector } from '../../../store/hooks';
@@ -23,6 +24,15 @@ export function getDefaultActivityLabel(field: 'app' | 'intentApp'): string {
   );
 }
 
+/** Prefers the launcher activity that `selection` names, where a package has several. */
+function findSelectedApp(
+  apps: readonly InstalledApp[],
+  { packageName, className, userSerial }: AppSelection,
+): InstalledApp | undefined {
+  const classMatches = apps.filter(app => app.className === className);
+  return findApp([...classMatches, ...apps], packageName, userSerial);
+}
+
 interface AppRowsProps {
   field: EditorSteps['Apps']['field'];
   error?: string;
@@ -34,8 +44,7 @@ export function AppRows({ field, error }: AppRowsProps): React.JSX.Element {
   const { control } = useShortcutForm();
   const selection: AppSelection | null = useWatch({ control, name: field });
   const apps = useAppSelector(selectInstalledApps);
-  const app =
-    selection && findApp(apps, selection.packageName, selection.userSerial);
+  const app = selection && findSelectedApp(apps, selection);
   const emptyLabel = t(
     field === 'app' ? 'shortcuts.fields.chooseApp' : 'shortcuts.fields.anyApp',
   );

@@ -16,7 +16,7 @@ import { MAX_QUERY_LENGTH, normalizeText } from '../../../search';
 export interface PickerOption {
   title: string;
   subtitle?: string;
-  icon?: Icon;
+  icon: Icon;
   onSelect: () => void;
 }
 
@@ -68,7 +68,7 @@ export function PickerScreen({
   const matches = filterOptions(options, query);
   return (
     <Screen title={title} isScrollable={false}>
-      <View className="flex-1 gap-3 px-3 pt-1">
+      <View className="flex-1 gap-3 px-3 pb-3 pt-1">
         <SearchField
           variant="filter"
           placeholder={searchLabel}
@@ -99,7 +99,7 @@ export function PickerScreen({
                 <ListRow
                   title={item.title}
                   subtitle={item.subtitle}
-                  leading={item.icon && <ShortcutIcon icon={item.icon} />}
+                  leading={<ShortcutIcon icon={item.icon} />}
                   onPress={item.onSelect}
                 />
               </CardSegment>

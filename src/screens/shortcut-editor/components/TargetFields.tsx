@@ -1,5 +1,6 @@
 import React from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { t } from '../../../i18n';
 import { ACTION_VIEW } from '../../../model/intent';
@@ -20,7 +21,7 @@ function IntentFields({
   targetError,
 }: Pick<TargetFieldsProps, 'targetError'>): React.JSX.Element {
   return (
-    <>
+    <View className="gap-3">
       <Card>
         <FormTextField
           {...LITERAL_INPUT_PROPS}
@@ -41,16 +42,18 @@ function IntentFields({
           {...LITERAL_INPUT_PROPS}
           name="mimeType"
           label={t('shortcuts.fields.mimeType')}
+          placeholder={t('shortcuts.fields.optional')}
         />
         <FormTextField
           {...LITERAL_INPUT_PROPS}
           name="categories"
           label={t('shortcuts.fields.categories')}
+          placeholder={t('shortcuts.fields.optional')}
           hint={t('shortcuts.fields.categoriesHint')}
         />
       </Card>
       <ExtraFields />
-    </>
+    </View>
   );
 }
 

@@ -1,22 +1,17 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { parseKeywords } from '../../../components/KeywordField';
-import { useToast } from '../../../components/ToastProvider';
 import { parseTarget } from '../../../custom-shortcuts/form-schema';
 import { findTargetError } from '../../../custom-shortcuts/target-check';
-import { t } from '../../../i18n';
 import { launchTarget } from '../../../launch/launch-target';
 import type { CustomIcon } from '../../../model/icon';
 import type { CustomShortcut } from '../../../model/shortcut';
 import type { CustomTarget } from '../../../model/target';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
 import { saveCustomShortcut } from '../../../store/custom-shortcuts/save-shortcut';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useServices,
-} from '../../../store/hooks';
+import { useAppSelector, useServices } from '../../../store/hooks';
 import { useLaunch } from '../../search/hooks/useLaunch';
+import { useSaveAndClose } from './useSaveAndClose';
 import { TARGET_FIELDS, useShortcutForm } from './useShortcutForm';
 
 interface EditorActionOptions {
@@ -45,9 +40,8 @@ export function useEditorActions({
   onTargetError,
   onSaved,
 }: EditorActionOptions): EditorActions {
-  const dispatch = useAppDispatch();
   const services = useServices();
-  const showToast = useToast();
+  const saveAndClose = useSaveAndClose(onSaved);
   const runLaunch = useLaunch();
   const form = useShortcutForm();
   const apps = useAppSelector(selectInstalledApps);
@@ -101,12 +95,7 @@ export function useEditorActions({
         icon: icon ?? defaultIcon,
         target,
       };
-      if (await dispatch(saveCustomShortcut(draft, stored))) {
-        onSaved();
-        showToast({ message: t('shortcuts.editor.saved', { title }) });
-      } else {
-        showToast({ message: t('shortcuts.editor.saveFailed') });
-      }
+      await saveAndClose(saveCustomShortcut(draft, stored), title);
     },
     errors => {
       if (!errors.title && !errors.keywords) {

@@ -21,6 +21,7 @@ export function DetailsSection({
       <FormTextField
         name="title"
         label={t('shortcuts.editor.name')}
+        placeholder={t('shortcuts.editor.namePlaceholder')}
         hint={nameHint}
       />
       <KeywordField

@@ -9,13 +9,13 @@ import {
   type ShortcutAppearance,
   ShortcutSummary,
 } from '../../../components/ShortcutSummary';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import type { DetailValues } from '../../../custom-shortcuts/form-values';
 import { t } from '../../../i18n';
 import { truncateTitle } from '../../../model/shortcut-title';
 import { resolveCustomIcon } from '../../../sources/custom-icon';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
 import { useAppSelector } from '../../../store/hooks';
-import { useIsNarrow } from '../../../components/useIsNarrow';
 import { IconSheet } from '../components/IconSheet';
 
 interface PreviewSectionProps {

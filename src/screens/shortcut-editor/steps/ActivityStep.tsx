@@ -1,7 +1,10 @@
 import React, { useCallback } from 'react';
+import { findPackage } from '../../../custom-shortcuts/target-description';
 import { t } from '../../../i18n';
 import type { AppActivity } from '../../../services/apps';
-import { useServices } from '../../../store/hooks';
+import { createAppIcon } from '../../../sources/app-source';
+import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
+import { useAppSelector, useServices } from '../../../store/hooks';
 import { sortByTitle } from '../../shortcuts/sort-by-title';
 import {
   getDefaultActivityLabel,
@@ -18,6 +21,8 @@ export function ActivityStep({
 }: StepProps<'Activities'>): React.JSX.Element {
   const { field, packageName } = route.params;
   const { apps } = useServices();
+  const app = findPackage(useAppSelector(selectInstalledApps), packageName);
+  const icon = createAppIcon(app?.iconUri);
   const { setTarget, suggestTitle } = useShortcutForm();
   const { items, errorCode, reload } = useServiceList(
     useCallback(() => apps.listActivities(packageName), [apps, packageName]),
@@ -25,18 +30,21 @@ export function ActivityStep({
 
   function handleSelect(activity?: AppActivity): void {
     setTarget({ [field]: { packageName, className: activity?.className } });
-    if (activity) {
-      suggestTitle(activity.label);
-    }
-    navigation.goBack();
+    suggestTitle(activity?.label ?? app?.label ?? '');
+    navigation.popTo('Form');
   }
 
   const options = items && [
-    { title: getDefaultActivityLabel(field), onSelect: () => handleSelect() },
+    {
+      title: getDefaultActivityLabel(field),
+      icon,
+      onSelect: () => handleSelect(),
+    },
     ...sortByTitle(
       items.map(activity => ({
         title: activity.label,
         subtitle: getShortClassName(activity.className),
+        icon,
         onSelect: () => handleSelect(activity),
       })),
     ),

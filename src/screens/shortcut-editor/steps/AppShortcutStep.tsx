@@ -41,7 +41,7 @@ export function AppShortcutStep({
     }
     setTarget({ targetType: 'picked', pickedIntent: intent });
     suggestTitle(label.trim() || picker.label);
-    navigation.goBack();
+    navigation.popTo('Form');
   }
 
   const options = items?.map(picker => {

@@ -39,10 +39,10 @@ export function AppStep({
     if (field === 'app') {
       suggestTitle(app.label);
     }
-    if (field === 'app' && userSerial === undefined) {
+    if (field === 'app' && userSerial === undefined && !hasSiblings) {
       navigation.replace('Activities', { field, packageName });
     } else {
-      navigation.goBack();
+      navigation.popTo('Form');
     }
   }
 
@@ -51,7 +51,7 @@ export function AppStep({
     icon: { type: 'glyph', glyph: 'layout-grid', tint: 'gray' },
     onSelect: () => {
       setTarget({ [field]: null });
-      navigation.goBack();
+      navigation.popTo('Form');
     },
   };
   // An intent or a link cannot name an app in the work profile.

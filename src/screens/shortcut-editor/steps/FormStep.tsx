@@ -4,6 +4,7 @@ import React, { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import { parseTarget } from '../../../custom-shortcuts/form-schema';
@@ -16,17 +17,19 @@ import { t } from '../../../i18n';
 import type { CustomShortcut } from '../../../model/shortcut';
 import { resolveCustomIcon } from '../../../sources/custom-icon';
 import { selectInstalledApps } from '../../../store/catalog/catalog-selectors';
+import { selectStoredShortcut } from '../../../store/custom-shortcuts/custom-shortcut-selectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { deleteShortcut } from '../../../store/search/delete-shortcut';
 import {
   FormScrollView,
   type ScrollViewHandle,
 } from '../components/FormScrollView';
+import { RemovalBanner } from '../components/RemovalBanner';
 import { useEditorActions } from '../hooks/useEditorActions';
 import { useShortcutForm } from '../hooks/useShortcutForm';
 import { DetailsSection } from '../sections/DetailsSection';
 import { PreviewSection } from '../sections/PreviewSection';
-import { StartOptions } from '../sections/StartOptions';
+import { StartFromScratchButton, StartOptions } from '../sections/StartOptions';
 import { TargetSection } from '../sections/TargetSection';
 import { VisibilitySection } from '../sections/VisibilitySection';
 
@@ -43,6 +46,9 @@ export function FormStep({
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const apps = useAppSelector(selectInstalledApps);
+  const isInStore = useAppSelector(
+    state => selectStoredShortcut(state, stored?.id) !== undefined,
+  );
   const { control } = useShortcutForm();
   const { isSubmitting } = useFormState({ control });
   // `useWatch` types every field as optional, but each has a default value.
@@ -90,6 +96,16 @@ export function FormStep({
         stored ? 'shortcuts.editor.editTitle' : 'shortcuts.editor.newTitle',
       )}
       isScrollable={false}
+      headerAction={
+        stored &&
+        isInStore && (
+          <IconButton
+            icon={Trash}
+            label={t('shortcuts.editor.delete')}
+            onPress={() => handleDelete(stored)}
+          />
+        )
+      }
       footer={
         <View className="flex-row gap-3">
           <Button
@@ -109,7 +125,10 @@ export function FormStep({
       }
     >
       <FormScrollView scrollRef={scrollRef}>
-        {!stored && !isGuided && <StartOptions isGuided={false} />}
+        {stored && !isInStore && (
+          <RemovalBanner message={t('shortcuts.editor.deletedMessage')} />
+        )}
+        {!stored && !isGuided && <StartOptions />}
         <PreviewSection
           shortcut={{
             source,
@@ -125,18 +144,8 @@ export function FormStep({
         {isTemplate && targetSection}
         <DetailsSection />
         {!isTemplate && targetSection}
-        {!stored && isGuided && <StartOptions isGuided />}
-        {stored && (
-          <>
-            <VisibilitySection id={stored.id} />
-            <Button
-              variant="danger"
-              icon={Trash}
-              label={t('shortcuts.editor.delete')}
-              onPress={() => handleDelete(stored)}
-            />
-          </>
-        )}
+        {!stored && isGuided && <StartFromScratchButton />}
+        {stored && isInStore && <VisibilitySection id={stored.id} />}
       </FormScrollView>
     </Screen>
   );

@@ -29,7 +29,7 @@ export function TaskStep({
   function handleSelect(taskName: string): void {
     setTarget({ taskName });
     suggestTitle(taskName);
-    navigation.goBack();
+    navigation.popTo('Form');
   }
 
   function renderTaskerNotice(

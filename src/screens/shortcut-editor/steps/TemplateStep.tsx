@@ -28,7 +28,7 @@ export function TemplateStep({
     const templateInput = isSameInput ? previous.templateInput : '';
     setTarget({ targetType: 'template', templateId, templateInput });
     suggestTitle(createTemplateTitle(templateId, templateInput));
-    navigation.goBack();
+    navigation.popTo('Form');
   }
 
   return (
