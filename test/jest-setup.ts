@@ -28,3 +28,8 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
   __esModule: true,
   Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
 }));
+
+// The preset ends each native animation on a timer. The tab navigator then
+// updates its state at a moment that no test awaits, outside `act`.
+require('react-native').NativeModules.NativeAnimatedModule.startAnimatingNode =
+  () => {};

@@ -7,7 +7,7 @@ export interface StackRoute {
   params?: object;
 }
 
-/** Screens that stand over another app and end when Keyhop leaves the foreground. */
+/** Screens that stand over another app until the next entry request. */
 export const TRANSIENT_ROUTE_NAMES: readonly string[] = [
   'Overlay',
   'LaunchShortcut',
@@ -27,10 +27,9 @@ export function getEntryRoutes(
     route => !TRANSIENT_ROUTE_NAMES.includes(route.name),
   );
   const rootName = isOnboarded ? 'Tabs' : 'Onboarding';
-  const appRoutes =
-    keptRoutes[0]?.name === rootName
-      ? keptRoutes
-      : [{ name: rootName }, ...keptRoutes];
+  const appRoutes = ['Tabs', 'Onboarding'].includes(keptRoutes[0]?.name)
+    ? keptRoutes
+    : [{ name: rootName }, ...keptRoutes];
 
   switch (request.type) {
     case 'tabs':

@@ -35,11 +35,6 @@ export const LAZY_STACK_SCREENS = {
     async () =>
       (await import('../screens/entry/PickShortcutScreen')).PickShortcutScreen,
   ),
-  NewShortcut: createLazyScreen(
-    async () =>
-      (await import('../screens/shortcut-editor/NewShortcutScreen'))
-        .NewShortcutScreen,
-  ),
   ShortcutEditor: createLazyScreen(
     async () =>
       (await import('../screens/shortcut-editor/ShortcutEditorScreen'))

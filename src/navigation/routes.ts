@@ -16,11 +16,9 @@ export type RootRoutes = {
   LaunchShortcut: { shortcutId: string };
   /** Lets a launcher choose a shortcut for a gesture or an icon. */
   PickShortcut: undefined;
-  NewShortcut: undefined;
   ShortcutEditor: {
     /** The shortcut to edit, of any source. Absent for a new one. */
     shortcutId?: string;
-    templateId?: string;
     shared?: { text: string; subject?: string };
   };
   Integration: { integrationId: string };

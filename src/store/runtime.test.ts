@@ -94,3 +94,31 @@ test('a change that failed to save is written with the next one', async () => {
   const restarted = await startRuntime(phone.state);
   expect(restarted.store.getState().theme.radius).toBe(4);
 });
+
+test('a damaged row is not replaced while its copy cannot be stored', async () => {
+  const { phone, saveState } = await startRuntime({
+    storage: { 'persist:theme': 'damaged theme' },
+    unreadableKeys: ['persist:damagedData'],
+  });
+  await saveState();
+  expect(phone.state.storage['persist:theme']).toBe('damaged theme');
+});
+
+test('damaged settings do not undo an opt-out of crash reports', async () => {
+  const { store } = await startRuntime({
+    storage: { 'persist:settings': 'damaged settings' },
+  });
+  expect(store.getState().settings.crashReports).toBe(false);
+});
+
+test('a slice with a missing middle row is damaged, not shortened', async () => {
+  const { store } = await startRuntime({
+    storage: {
+      'persist:customizations': '#3#{"version":1,"state":{"pinnedIds":["a",',
+      'persist:customizations#2': '"c"],"hiddenIds":[],"overrides":[]}}',
+    },
+  });
+  expect(store.getState().damagedData.rows).toMatchObject([
+    { key: 'persist:customizations' },
+  ]);
+});

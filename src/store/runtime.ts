@@ -1,11 +1,13 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { type Persistor, persistStore } from 'redux-persist';
+import { KEY_PREFIX, type Persistor, persistStore } from 'redux-persist';
 import { SearchIndex } from '../search';
 import type { Services } from '../services';
+import { saveUncaughtErrors } from './crash/watch-crashes';
+import { slicesReplaced } from './persistence/persist-slice';
 import { SliceStorage } from './persistence/slice-storage';
 import {
   damagedRowsFound,
-  readFailed,
+  readFinished,
   writeFinished,
 } from './persistence/storage-slices';
 import { createRootReducer, PERSISTED_SLICE_NAMES } from './root-reducer';
@@ -32,6 +34,7 @@ function saveOnChange({ store, environment }: Runtime): void {
 }
 
 async function createRuntime(services: Services): Promise<Runtime> {
+  saveUncaughtErrors(services.crashLog);
   const sliceStorage = new SliceStorage(services.storage);
 
   async function saveState(): Promise<boolean> {
@@ -42,13 +45,32 @@ async function createRuntime(services: Services): Promise<Runtime> {
       () => false,
     );
     store.dispatch(writeFinished({ isSaved }));
-    return isSaved && sliceStorage.unreadKeys.size === 0;
+    return isSaved && !sliceStorage.hasReadFailure;
+  }
+
+  function reportReads(): void {
+    const hasFailure = sliceStorage.hasReadFailure;
+    // The copies are written in the transaction that replaces the damaged rows,
+    // so they wait while their own slice may be unread.
+    const damagedRows = hasFailure ? [] : sliceStorage.takeDamagedRows();
+    if (damagedRows.length > 0) {
+      store.dispatch(damagedRowsFound(damagedRows));
+    }
+    store.dispatch(readFinished({ hasFailure }));
+  }
+
+  async function retryReads(): Promise<void> {
+    await sliceStorage.retryReads((key, state) =>
+      store.dispatch(slicesReplaced({ [key.slice(KEY_PREFIX.length)]: state })),
+    );
+    reportReads();
   }
 
   const environment: Environment = {
     services,
     searchIndex: new SearchIndex(),
     saveState,
+    retryReads,
   };
   const store = configureStore({
     reducer: createRootReducer(sliceStorage),
@@ -68,13 +90,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
 
   const runtime = { store, environment };
   saveOnChange(runtime);
-  if (sliceStorage.unreadKeys.size > 0) {
-    store.dispatch(readFailed());
-  }
-  // The copies are written in the transaction that replaces the damaged rows.
-  if (sliceStorage.damagedRows.length > 0) {
-    store.dispatch(damagedRowsFound(sliceStorage.damagedRows));
-  }
+  reportReads();
   return runtime;
 }
 

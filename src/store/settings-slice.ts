@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { KEY_PREFIX } from 'redux-persist';
 import { DEFAULT_SETTINGS, type Settings } from '../model/settings';
 import type { SourceId } from '../model/source';
+import { damagedRowsFound } from './persistence/storage-slices';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -19,6 +21,13 @@ export const settingsSlice = createSlice({
         : [...others, payload.source];
     },
   },
+  extraReducers: builder =>
+    builder.addCase(damagedRowsFound, (state, { payload: rows }) => {
+      // The damaged settings may have held an opt-out.
+      if (rows.some(({ key }) => key === `${KEY_PREFIX}settings`)) {
+        state.crashReports = false;
+      }
+    }),
 });
 
 export const { settingsChanged, sourceSwitched } = settingsSlice.actions;

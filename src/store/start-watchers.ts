@@ -4,6 +4,7 @@ import { watchWallpaper } from './appearance/watch-wallpaper';
 import { watchUnmatchedItems } from './backup/watch-unmatched-items';
 import { watchCatalog } from './catalog/watch-catalog';
 import { watchCrashes } from './crash/watch-crashes';
+import { runOnEachOpening } from './foreground';
 import { watchIntegrations } from './integrations/watch-integrations';
 import { watchLicense } from './license/watch-license';
 import type { Runtime } from './runtime';
@@ -12,6 +13,7 @@ import { watchSources } from './search/watch-sources';
 /** Starts the work that runs for as long as the app is on screen. None of it is awaited. */
 export function startWatchers({ store, environment }: Runtime): Unsubscribe {
   const stopFunctions = [
+    runOnEachOpening(environment.services.host, environment.retryReads),
     watchCrashes(store, environment.services),
     store.dispatch(watchWallpaper()),
     store.dispatch(watchCatalog()),

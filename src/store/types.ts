@@ -19,6 +19,8 @@ export interface Environment {
    * without it; call it to wait, or to learn that the write failed.
    */
   saveState(): Promise<boolean>;
+  /** Loads each slice whose read failed, in place of what it holds in memory. */
+  retryReads(): Promise<void>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Environment, UnknownAction>;

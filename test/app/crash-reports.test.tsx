@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SearchIndex } from '../../src/search';
 import {
   getSearchField,
@@ -13,6 +13,15 @@ const BETA = { deviceInfo: { isBeta: true } };
 const SAVED_CRASH = { stackTrace: 'TypeError', appVersion: '0.9.0' };
 
 afterEach(() => jest.restoreAllMocks());
+
+async function causeRenderError() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(SearchIndex.prototype, 'search').mockImplementation(() => {
+    throw new RangeError('failed');
+  });
+  await typeQuery('bo');
+  jest.restoreAllMocks();
+}
 
 test('a report holds the stack trace, the crashed version and the device model', async () => {
   const phone = await startApp({ ...BETA, savedCrashes: [SAVED_CRASH] });
@@ -55,15 +64,17 @@ test('a release build has no Debug data row', async () => {
 
 test('a render error is saved and shows a way back to search', async () => {
   const phone = await startApp(BETA);
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(SearchIndex.prototype, 'search').mockImplementation(() => {
-    throw new RangeError('failed');
-  });
-  await typeQuery('bo');
+  await causeRenderError();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   expect(phone.state.savedCrashes[0].stackTrace).toMatch(/^RangeError/);
 
-  jest.mocked(SearchIndex.prototype.search).mockRestore();
   await pressControl('Back to search');
   expect(getSearchField()).toBeOnTheScreen();
+});
+
+test('opening search ends the recovery screen', async () => {
+  const phone = await startApp();
+  await causeRenderError();
+  await act(async () => phone.sendEntryRequest({ type: 'overlay' }));
+  expect(screen.getByTestId('overlay')).toBeOnTheScreen();
 });

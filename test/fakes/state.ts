@@ -93,6 +93,8 @@ export interface FakePhoneState {
   storage: Record<string, string>;
   /** `read` and `write` reject; `hang` leaves writes pending. */
   storageFailure: 'read' | 'write' | 'hang' | null;
+  /** Storage keys whose read rejects. */
+  unreadableKeys: string[];
   secrets: Record<string, string>;
   isSyncScheduled: boolean;
   isCrashLogEnabled: boolean;
@@ -117,6 +119,7 @@ export interface FakePhoneState {
   billingOutcome: BillingOutcome;
   /** Whether the store account owns the unlock. */
   isPurchased: boolean;
+  isPaymentPending: boolean;
 }
 
 /** State to merge in. `permissions` and `deviceInfo` may name only some keys. */
@@ -171,6 +174,7 @@ export function createEmptyState(): FakePhoneState {
     copiedTexts: [],
     storage: {},
     storageFailure: null,
+    unreadableKeys: [],
     secrets: {},
     isSyncScheduled: false,
     isCrashLogEnabled: true,
@@ -190,5 +194,6 @@ export function createEmptyState(): FakePhoneState {
     homeScreenRequests: [],
     billingOutcome: 'purchased',
     isPurchased: false,
+    isPaymentPending: false,
   };
 }

@@ -31,8 +31,11 @@ export function createFakeStorage({ state, update }: PhoneStore): Storage {
 
   return {
     async getItem(key) {
-      if (state.storageFailure === 'read') {
-        throw new Error('storageFailure is read');
+      if (
+        state.storageFailure === 'read' ||
+        state.unreadableKeys.includes(key)
+      ) {
+        throw new Error(`row ${key} is unreadable`);
       }
       const value = state.storage[key] ?? null;
       // Android writes an oversized row and fails only when it is read.

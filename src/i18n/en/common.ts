@@ -85,7 +85,7 @@ export const common = {
     copyFailed: 'The copy could not be saved there. Try another place.',
     readFailedTitle: 'Saved data could not be read',
     readFailedMessage:
-      'It is untouched, but changes will not be kept. Close Keyhop and open it again.',
+      'It is untouched. Until it loads, some things may be missing and changes may not be kept.',
     writeFailedTitle: 'Changes are not saved yet',
     writeFailedMessage: 'Your phone may be full. Free some space first.',
   },

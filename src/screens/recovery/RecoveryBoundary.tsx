@@ -1,5 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import React from 'react';
+import React, { useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -12,6 +12,13 @@ import { useServices } from '../../store/hooks';
 function RecoveryScreen({
   resetErrorBoundary,
 }: FallbackProps): React.JSX.Element {
+  const { host } = useServices();
+  // A request left waiting would run whenever the button is pressed.
+  useEffect(
+    () => host.subscribeToEntryRequests(() => resetErrorBoundary()),
+    [host, resetErrorBoundary],
+  );
+
   return (
     <ScreenFrame>
       <ScrollView contentContainerClassName="grow justify-center px-3">

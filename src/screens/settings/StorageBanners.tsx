@@ -17,7 +17,7 @@ export function StorageBanners(): React.JSX.Element {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
-  const { services, saveState } = useEnvironment();
+  const { services, saveState, retryReads } = useEnvironment();
   const damagedRows = useAppSelector(state => state.damagedData.rows);
   const status = useAppSelector(state => state.storageStatus);
 
@@ -56,6 +56,7 @@ export function StorageBanners(): React.JSX.Element {
           tint="red"
           title={t('common.storage.readFailedTitle')}
           message={t('common.storage.readFailedMessage')}
+          actions={[{ label: t('common.retry'), onPress: retryReads }]}
         />
       )}
       {status.hasWriteFailure && (

@@ -1,10 +1,18 @@
 import type { Store } from '@reduxjs/toolkit';
 import { formatStackTrace } from '../../crash/stack-trace';
 import type { Services } from '../../services';
+import type { CrashLog } from '../../services/crash-log';
 import type { Unsubscribe } from '../../services/subscription';
 import type { RootState } from '../types';
 
-/** Saves crashes while reporting is on in a beta, and sends those of earlier runs. */
+/** Lasts as long as the process. The log itself knows whether reporting is on. */
+export function saveUncaughtErrors(crashLog: CrashLog): void {
+  crashLog.subscribeToUncaughtErrors(error =>
+    crashLog.saveCrash(formatStackTrace(error)),
+  );
+}
+
+/** Enables the log while reporting is on in a beta, and sends the crashes of earlier runs. */
 export function watchCrashes(
   store: Store<RootState>,
   { backend, crashLog, deviceInfo }: Services,
@@ -31,20 +39,17 @@ export function watchCrashes(
     }
   }
 
+  // When the log fails, `isReportingOn` still keeps its crashes from being sent.
   let isLogEnabled = isReportingOn();
-  void crashLog.setEnabled(isLogEnabled).then(sendSavedCrashes);
+  crashLog
+    .setEnabled(isLogEnabled)
+    .then(sendSavedCrashes)
+    .catch(() => {});
 
-  const stopWatchingSetting = store.subscribe(() => {
+  return store.subscribe(() => {
     if (isLogEnabled !== isReportingOn()) {
       isLogEnabled = !isLogEnabled;
-      void crashLog.setEnabled(isLogEnabled);
+      crashLog.setEnabled(isLogEnabled).catch(() => {});
     }
   });
-  const stopWatchingErrors = crashLog.subscribeToUncaughtErrors(error =>
-    crashLog.saveCrash(formatStackTrace(error)),
-  );
-  return () => {
-    stopWatchingSetting();
-    stopWatchingErrors();
-  };
 }

@@ -30,6 +30,7 @@ export class RowStorage {
 
   constructor(private readonly storage: Storage) {}
 
+  /** A text that lacks a part keeps its header, so that it cannot pass as valid JSON. */
   async readText(key: string): Promise<string | null> {
     const firstRow = await this.storage.getItem(key);
     const header = firstRow?.match(HEADER_PATTERN);
@@ -43,7 +44,8 @@ export class RowStorage {
         this.storage.getItem(getPartKey(key, index + 1)),
       ),
     );
-    return firstRow.slice(header[0].length) + laterParts.join('');
+    const text = firstRow + laterParts.join('');
+    return laterParts.every(Boolean) ? text.slice(header[0].length) : text;
   }
 
   /** Writes every text or none. */

@@ -12,18 +12,21 @@ export const STORAGE_VERSION = 1;
  * writes until `commit`, which stores all changed slices in one transaction.
  */
 export class SliceStorage {
-  /** Rows that were read but are not a valid slice. */
-  readonly damagedRows: DamagedRow[] = [];
-  /** Keys whose read failed. Their rows may be intact, so they are never written. */
-  readonly unreadKeys = new Set<string>();
-
   private readonly rows: RowStorage;
   private readonly storedStates = new Map<string, object>();
   private readonly stagedStates = new Map<string, object>();
-  private lastCommit: Promise<void> = Promise.resolve();
+  /** The keys whose read failed. Their rows may be intact, so they are not written. */
+  private readonly unreadSchemas = new Map<string, z.ZodType<object>>();
+  /** Rows that are not a valid slice. They are not written before `takeDamagedRows`. */
+  private readonly damagedRows: DamagedRow[] = [];
+  private lastTask: Promise<void> = Promise.resolve();
 
   constructor(storage: Storage) {
     this.rows = new RowStorage(storage);
+  }
+
+  get hasReadFailure(): boolean {
+    return this.unreadSchemas.size > 0;
   }
 
   async readState(
@@ -33,8 +36,9 @@ export class SliceStorage {
     let text: string | null;
     try {
       text = await this.rows.readText(key);
+      this.unreadSchemas.delete(key);
     } catch {
-      this.unreadKeys.add(key);
+      this.unreadSchemas.set(key, schema);
       return undefined;
     }
     if (text === null) {
@@ -52,21 +56,42 @@ export class SliceStorage {
     }
   }
 
+  /** Repeats each failed read. No write runs before `onRead` has taken the state. */
+  retryReads(onRead: (key: string, state: object) => void): Promise<void> {
+    return this.enqueueTask(async () => {
+      for (const [key, schema] of [...this.unreadSchemas]) {
+        const state = await this.readState(key, schema);
+        if (state) {
+          onRead(key, state);
+        }
+      }
+    });
+  }
+
+  /** The caller keeps the returned copies: the next commit replaces their rows. */
+  takeDamagedRows(): DamagedRow[] {
+    return this.damagedRows.splice(0);
+  }
+
   stageState(key: string, state: object): void {
     this.stagedStates.set(key, state);
   }
 
   /** Rejects when the write fails; the next commit then writes those changes too. */
   commit(): Promise<void> {
-    const writeChanges = (): Promise<void> => this.writeChanges();
-    this.lastCommit = this.lastCommit.then(writeChanges, writeChanges);
-    return this.lastCommit;
+    return this.enqueueTask(() => this.writeChanges());
+  }
+
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    this.lastTask = this.lastTask.then(task, task);
+    return this.lastTask;
   }
 
   private async writeChanges(): Promise<void> {
     const changes = [...this.stagedStates].filter(
       ([key, state]) =>
-        !this.unreadKeys.has(key) &&
+        !this.unreadSchemas.has(key) &&
+        !this.damagedRows.some(row => row.key === key) &&
         !shallowEqual(state, this.storedStates.get(key)),
     );
     if (changes.length === 0) {

@@ -24,8 +24,8 @@ export const storageStatusSlice = createSlice({
   name: 'storageStatus',
   initialState: { hasReadFailure: false, hasWriteFailure: false },
   reducers: {
-    readFailed(state) {
-      state.hasReadFailure = true;
+    readFinished(state, { payload }: PayloadAction<{ hasFailure: boolean }>) {
+      state.hasReadFailure = payload.hasFailure;
     },
     writeFinished(state, { payload }: PayloadAction<{ isSaved: boolean }>) {
       state.hasWriteFailure = !payload.isSaved;
@@ -35,4 +35,4 @@ export const storageStatusSlice = createSlice({
 
 export const { damagedRowsFound, damagedRowsDeleted } =
   damagedDataSlice.actions;
-export const { readFailed, writeFinished } = storageStatusSlice.actions;
+export const { readFinished, writeFinished } = storageStatusSlice.actions;

@@ -10,6 +10,18 @@ export interface LaunchRequest {
   choice?: { id: string; query: string };
 }
 
+/** The longest time for which a slow write delays a launch. */
+const SAVE_TIMEOUT_MS = 250;
+
+async function waitForSave(save: Promise<unknown>): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise(resolve => {
+    timer = setTimeout(resolve, SAVE_TIMEOUT_MS);
+  });
+  await Promise.race([save, timeout]);
+  clearTimeout(timer);
+}
+
 /** Opens a target. A failed launch rejects, and teaches the ranking nothing. */
 export function launch({
   target,
@@ -17,13 +29,15 @@ export function launch({
 }: LaunchRequest): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, saveState }) => {
     const now = services.clock.now();
-    const { settings, usage } = getState();
-    const learnedChoice = settings.learningOn ? choice : undefined;
+    const { settings, storageStatus, usage } = getState();
+    // Settings that could not be read may hold an opt-out.
+    const isLearning = settings.learningOn && !storageStatus.hasReadFailure;
+    const learnedChoice = isLearning ? choice : undefined;
     if (learnedChoice) {
       dispatch(launchRecorded({ ...learnedChoice, now }));
     }
     // Android may end this process once the other app is in front.
-    await saveState();
+    await waitForSave(saveState());
     try {
       await launchTarget(services, target);
     } catch (error) {
