@@ -16,6 +16,7 @@ export const chats: Chats = {
 
 export const contacts: Contacts = {
   listRows: mimeTypes => NativeContacts.listRows(mimeTypes),
+  findLookupKey: lookupKey => NativeContacts.findLookupKey(lookupKey),
   subscribe: coalesceChanges(
     toSubscribe(listener => NativeContacts.onChange(listener)),
   ),

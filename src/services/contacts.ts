@@ -18,5 +18,10 @@ export interface ContactRow {
 
 export interface Contacts {
   listRows(mimeTypes: string[]): Promise<ContactRow[]>;
+  /**
+   * The current key of the contact that had `lookupKey`, or null when it is
+   * gone. Linking, syncing or renaming a contact can change its key.
+   */
+  findLookupKey(lookupKey: string): Promise<string | null>;
   subscribe: Subscribe;
 }

@@ -20,6 +20,7 @@ const MIME_TYPES = {
   phone: 'vnd.android.cursor.item/phone_v2',
   email: 'vnd.android.cursor.item/email_v2',
 };
+const ID_PREFIX = createShortcutId('contact', '');
 const CONTACTS_URI = 'content://com.android.contacts/contacts';
 /** The number of contacts that are converted between two yields. */
 const BATCH_SIZE = 100;
@@ -68,7 +69,7 @@ function createShortcut(key: string, rows: ContactRow[]): Shortcut[] {
   }
   return [
     {
-      id: createShortcutId('contact', key),
+      id: ID_PREFIX + key,
       source: 'contact',
       title,
       subtitle: mainAddress?.label ?? mainAddress?.value,
@@ -111,6 +112,10 @@ export const contactSource: Source = {
       await yieldToEventLoop();
     }
     return { shortcuts };
+  },
+  async findCurrentId({ contacts }, id) {
+    const key = await contacts.findLookupKey(id.slice(ID_PREFIX.length));
+    return key ? ID_PREFIX + key : undefined;
   },
   subscribe: (services, listener) => services.contacts.subscribe(listener),
 };

@@ -1,5 +1,6 @@
 import type { CustomIcon, Icon } from '../model/icon';
 import type { InstalledApp } from '../services/apps';
+import { createAppIcon } from './app-source';
 
 /** Finds the image of an app icon, which differs from phone to phone. */
 export function resolveCustomIcon(
@@ -9,8 +10,7 @@ export function resolveCustomIcon(
   if (icon.type === 'glyph') {
     return icon;
   }
-  const uri = apps.find(app => app.packageName === icon.packageName)?.iconUri;
-  return uri === undefined
-    ? { type: 'glyph', glyph: 'app-window', tint: 'gray' }
-    : { type: 'image', uri };
+  return createAppIcon(
+    apps.find(app => app.packageName === icon.packageName)?.iconUri,
+  );
 }

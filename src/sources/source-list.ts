@@ -1,4 +1,5 @@
-import type { SourceId } from '../model/source';
+import { createShortcutId } from '../model/shortcut';
+import { SOURCE_IDS, type SourceId } from '../model/source';
 import { appShortcutSource } from './app-shortcut-source';
 import { appSource } from './app-source';
 import { chatSource } from './chat-source';
@@ -21,6 +22,10 @@ export const SOURCES: readonly Source[] = [
   fileSource,
 ];
 
-export function findSource(id: SourceId): Source | undefined {
+export function findSource(id: SourceId | undefined): Source | undefined {
   return SOURCES.find(source => source.id === id);
+}
+
+export function findSourceId(shortcutId: string): SourceId | undefined {
+  return SOURCE_IDS.find(id => shortcutId.startsWith(createShortcutId(id, '')));
 }

@@ -30,6 +30,8 @@ export interface Source {
   /** Loads after each load of the app source. */
   dependsOnApps?: boolean;
   load(context: SourceContext): Promise<SourceContent>;
+  /** For a source whose ids can change: what `id` has become, unless its item is gone. */
+  findCurrentId?(services: Services, id: string): Promise<string | undefined>;
   /** Calls `listener` when `load` may give a different result. */
   subscribe?(services: Services, listener: () => void): Unsubscribe;
   /** How long changes must pause before a reload, where the default is too short. */

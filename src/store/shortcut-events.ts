@@ -6,6 +6,11 @@ import type { UsageTable } from '../model/usage';
 /** Shortcuts were deleted or expired. Each slice drops what it holds for these ids. */
 export const shortcutsRemoved = createAction<string[]>('shortcuts/removed');
 
+/** Maps earlier ids to current ones. Each slice moves what it holds for them. */
+export const shortcutIdsChanged = createAction<ReadonlyMap<string, string>>(
+  'shortcuts/idsChanged',
+);
+
 /** What the slices held before a removal. */
 export interface RemovalSnapshot {
   id: string;

@@ -57,6 +57,24 @@ describe('a home-screen shortcut', () => {
     },
   );
 
+  test('to a recent search waits for the apps instead of calling it gone', async () => {
+    const id = 'recent_search:youtube:lofi';
+    const search = { id, providerId: 'youtube', query: 'lofi', createdAt: 0 };
+    const phone = createFakePhone({
+      storage: createStoredRows({
+        recentSearches: { searches: [{ ...search, expiresAt: 9e12 }] },
+      }),
+      entryRequest: { type: 'launch', shortcutId: id },
+    });
+    jest
+      .spyOn(phone.services.apps, 'listApps')
+      .mockReturnValue(new Promise(() => {}));
+
+    await render(<App services={phone.services} />);
+
+    expect(await screen.findByLabelText('Opening…')).toBeOnTheScreen();
+  });
+
   test('says why its launch failed', async () => {
     const phone = await startApp({
       apps,

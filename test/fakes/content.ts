@@ -17,6 +17,15 @@ export function createFakeContacts(store: PhoneStore): Contacts {
       assertPermission(state, 'contacts');
       return state.contactRows.filter(row => mimeTypes.includes(row.mimeType));
     },
+    /** A linked contact's key joins those of its parts with dots. */
+    async findLookupKey(lookupKey) {
+      assertPermission(state, 'contacts');
+      const parts = lookupKey.split('.');
+      const row = state.contactRows.find(entry =>
+        entry.lookupKey?.split('.').some(part => parts.includes(part)),
+      );
+      return row?.lookupKey ?? null;
+    },
     subscribe: watchChanges(store, 'contactRows'),
   };
 }

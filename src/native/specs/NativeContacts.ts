@@ -7,6 +7,7 @@ import type { ContactRow } from '../../services/contacts';
 
 export interface Spec extends TurboModule {
   listRows(mimeTypes: string[]): Promise<ContactRow[]>;
+  findLookupKey(lookupKey: string): Promise<string | null>;
   readonly onChange: CodegenTypes.EventEmitter<void>;
 }
 

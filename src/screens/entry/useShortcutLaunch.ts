@@ -1,14 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { t } from '../../i18n';
 import { describeLaunchFailure } from '../../launch/launch-target';
-import { createShortcutId, type Shortcut } from '../../model/shortcut';
-import { SOURCE_IDS, type SourceId } from '../../model/source';
+import type { Shortcut } from '../../model/shortcut';
+import type { SourceId } from '../../model/source';
 import type { PermissionId } from '../../services/permissions';
-import { findSource } from '../../sources/source-list';
+import { findSource, findSourceId } from '../../sources/source-list';
 import {
   selectIsSourceLoading,
   selectSourceStatus,
 } from '../../store/catalog/catalog-selectors';
+import { findCurrentId } from '../../store/catalog/changed-ids';
 import { useAppDispatch, useAppSelector, useServices } from '../../store/hooks';
 import { launch } from '../../store/search/launch';
 import { selectSourceShortcuts } from '../../store/search/source-selectors';
@@ -20,7 +21,17 @@ export interface LaunchFailure {
   permission?: PermissionId;
 }
 
-function useShortcut(id: string, source?: SourceId): Shortcut | undefined {
+/** An icon keeps the id that it was created with. Undefined during the look-up. */
+function useCurrentId(iconId: string): string | undefined {
+  const dispatch = useAppDispatch();
+  const [currentId, setCurrentId] = useState<string>();
+  useEffect(() => {
+    void dispatch(findCurrentId(iconId)).then(setCurrentId);
+  }, [dispatch, iconId]);
+  return currentId;
+}
+
+function useShortcut(id?: string, source?: SourceId): Shortcut | undefined {
   const shortcuts = useAppSelector(
     state => source && selectSourceShortcuts(state, source),
   );
@@ -35,8 +46,9 @@ function useLookupFailure(source?: SourceId): LaunchFailure | undefined {
   const status = useAppSelector(
     state => source && selectSourceStatus(state, source),
   );
-  const isLoading = useAppSelector(
-    state => source && selectIsSourceLoading(state, source),
+  // A stored shortcut, such as a recent search, can depend on an installed app.
+  const isLoading = useAppSelector(state =>
+    selectIsSourceLoading(state, findSource(source)?.id ?? 'app'),
   );
   if (isLoading) {
     return undefined;
@@ -47,7 +59,7 @@ function useLookupFailure(source?: SourceId): LaunchFailure | undefined {
       return {
         title,
         message: t('sources.launch.permissionMessage'),
-        permission: source && findSource(source)?.permission,
+        permission: findSource(source)?.permission,
       };
     case 'failed':
       return { title, message: t('common.launchFailure.other') };
@@ -63,13 +75,12 @@ function useLookupFailure(source?: SourceId): LaunchFailure | undefined {
  * Opens a shortcut once, as soon as its own source has it, then closes Keyhop.
  * Returns the failure if it cannot.
  */
-export function useShortcutLaunch(id: string): LaunchFailure | undefined {
+export function useShortcutLaunch(iconId: string): LaunchFailure | undefined {
   const dispatch = useAppDispatch();
   const { host } = useServices();
-  const source = SOURCE_IDS.find(sourceId =>
-    id.startsWith(createShortcutId(sourceId, '')),
-  );
-  const shortcut = useShortcut(id, source);
+  const source = findSourceId(iconId);
+  const currentId = useCurrentId(iconId);
+  const shortcut = useShortcut(currentId, source);
   const lookupFailure = useLookupFailure(source);
   const [launchFailure, setLaunchFailure] = useState<LaunchFailure>();
   const hasLaunched = useRef(false);
@@ -79,7 +90,7 @@ export function useShortcutLaunch(id: string): LaunchFailure | undefined {
       return;
     }
     hasLaunched.current = true;
-    const { target, title } = shortcut;
+    const { id, target, title } = shortcut;
     dispatch(launch({ target, choice: { id, query: '' } })).then(
       () => host.close(),
       error =>
@@ -88,7 +99,7 @@ export function useShortcutLaunch(id: string): LaunchFailure | undefined {
           message: describeLaunchFailure(error),
         }),
     );
-  }, [dispatch, host, id, shortcut]);
+  }, [dispatch, host, shortcut]);
 
-  return shortcut ? launchFailure : lookupFailure;
+  return shortcut || currentId === undefined ? launchFailure : lookupFailure;
 }

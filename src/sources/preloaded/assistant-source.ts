@@ -1,3 +1,4 @@
+import { createTimerIntent } from '../../launch/clock-intents';
 import type { Intent } from '../../model/intent';
 import type { Target } from '../../model/target';
 import { createPreloadedSource } from './preloaded-source';
@@ -24,11 +25,19 @@ function startAction(name: string, fields?: Intent): Target {
 }
 
 function startTimer(minuteCount: number): Target {
-  const key = 'android.intent.extra.alarm.LENGTH';
-  return startAction('SET_TIMER', {
-    extras: [{ key, type: 'int', value: minuteCount * 60 }],
-  });
+  return { type: 'intent', intent: createTimerIntent(minuteCount * 60) };
 }
+
+/** Not every calendar app opens the calendar provider's link to the current day. */
+const AGENDA: Target = {
+  type: 'fallback',
+  targets: [
+    openUrl('content://com.android.calendar/time'),
+    startAction('MAIN', {
+      categories: ['android.intent.category.APP_CALENDAR'],
+    }),
+  ],
+};
 
 function insertItem(type: 'event' | 'contact'): Target {
   return startAction('INSERT', { mimeType: `vnd.android.cursor.dir/${type}` });
@@ -61,7 +70,7 @@ export const assistantSource = createPreloadedSource('assistant', {
   alarms: ['alarm-clock', 'blue', startAction('SHOW_ALARMS')],
   worldTime: ['clock', 'teal', searchWeb('world clock')],
   newEvent: ['calendar', 'blue', insertItem('event')],
-  agenda: ['calendar', 'green', openUrl('content://com.android.calendar/time')],
+  agenda: ['calendar', 'green', AGENDA],
   newContact: ['user', 'blue', insertItem('contact')],
   dial: ['phone', 'green', startAction('DIAL')],
   newText: ['message-square', 'teal', composeMessage('smsto:')],

@@ -6,6 +6,7 @@ import { SOURCES } from '../../sources/source-list';
 import type { AppThunk } from '../types';
 import { selectInstalledApps, selectSourceState } from './catalog-selectors';
 import { loadFinished, type LoadResult, loadStarted } from './catalog-slice';
+import { updateChangedIds } from './changed-ids';
 
 const PERMISSION_MISSING: LoadResult = {
   status: 'needs_permission',
@@ -71,5 +72,6 @@ export function loadSource(source: Source): AppThunk<Promise<void>> {
         dispatch(loadSource(dependent)),
       );
     }
+    await dispatch(updateChangedIds(source));
   };
 }

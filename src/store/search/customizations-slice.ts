@@ -1,6 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Customizations, ShortcutOverride } from '../../model/shortcut';
-import { removalUndone, shortcutsRemoved } from '../shortcut-events';
+import { removeDuplicates } from '../../sources/collections';
+import {
+  removalUndone,
+  shortcutIdsChanged,
+  shortcutsRemoved,
+} from '../shortcut-events';
 
 const initialState: Customizations = {
   pinnedIds: [],
@@ -57,6 +62,15 @@ export const customizationsSlice = createSlice({
         state.pinnedIds = state.pinnedIds.filter(isKept);
         state.hiddenIds = state.hiddenIds.filter(isKept);
         state.overrides = state.overrides.filter(({ id }) => isKept(id));
+      })
+      .addCase(shortcutIdsChanged, (state, { payload: newIds }) => {
+        const mapId = (id: string): string => newIds.get(id) ?? id;
+        state.pinnedIds = [...new Set(state.pinnedIds.map(mapId))];
+        state.hiddenIds = [...new Set(state.hiddenIds.map(mapId))];
+        state.overrides = removeDuplicates(
+          state.overrides.map(entry => ({ ...entry, id: mapId(entry.id) })),
+          ({ id }) => id,
+        );
       })
       .addCase(removalUndone, (state, { payload: { id, customizations } }) => {
         const pinIndex = customizations.pinnedIds.indexOf(id);

@@ -1,7 +1,16 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_USAGE, type UsageTable } from '../../model/usage';
-import { recordLaunch, removeUsage, restoreUsage } from '../../search';
-import { removalUndone, shortcutsRemoved } from '../shortcut-events';
+import {
+  mapUsageIds,
+  recordLaunch,
+  removeUsage,
+  restoreUsage,
+} from '../../search';
+import {
+  removalUndone,
+  shortcutIdsChanged,
+  shortcutsRemoved,
+} from '../shortcut-events';
 
 /** The usage functions copy what they change, so drafts would only slow them down. */
 function unwrapDraft(draft: UsageTable): UsageTable {
@@ -29,6 +38,9 @@ export const usageSlice = createSlice({
     builder
       .addCase(shortcutsRemoved, (state, { payload: ids }) =>
         removeUsage(unwrapDraft(state), ids),
+      )
+      .addCase(shortcutIdsChanged, (state, { payload: newIds }) =>
+        mapUsageIds(unwrapDraft(state), id => newIds.get(id) ?? id),
       )
       .addCase(removalUndone, (state, { payload }) =>
         restoreUsage(unwrapDraft(state), payload.usage, payload.id),

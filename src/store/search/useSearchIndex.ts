@@ -13,7 +13,6 @@ export interface IndexReader {
   listHidden(): Shortcut[];
   /** Every literal match, hidden ones included. */
   filter(query: string, sources: readonly string[]): Shortcut[];
-  getShortcut(id: string): Shortcut | undefined;
 }
 
 /** Reads the index. The result is a new object whenever an answer may have changed. */
@@ -40,7 +39,6 @@ export function useSearchIndex(): IndexReader {
       listPinned: () => findShortcuts(options.pinnedIds).filter(isAvailable),
       listHidden: () => findShortcuts(options.hiddenIds),
       filter: (query, sources) => searchIndex.filter(query, sources),
-      getShortcut: id => searchIndex.getItem(id),
     };
   }, [searchIndex, services, options, revision]);
 }
