@@ -84,6 +84,13 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test('a payment that is still pending shows on a later visit, and disables Buy', async () => {
+  await startApp({ isPaymentPending: true });
+  await openSettings('Unlock Keyhop');
+  expect(await screen.findByText('Payment pending')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeDisabled();
+});
+
 test('restoring without a purchase says so', async () => {
   await startApp();
   await openSettings('Unlock Keyhop');

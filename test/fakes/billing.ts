@@ -31,13 +31,15 @@ export function createFakeBilling({ state, update }: PhoneStore): Billing {
         return PURCHASE;
       }
       if (outcome === 'pending' || outcome === 'cancelled') {
+        update({ isPaymentPending: outcome === 'pending' });
         return { status: outcome };
       }
       throw new ServiceError('unknown', `billingOutcome is ${outcome}`);
     },
     async restore() {
       assertAvailable();
-      return state.isPurchased ? PURCHASE : { status: 'not_owned' };
+      const status = state.isPaymentPending ? 'pending' : 'not_owned';
+      return state.isPurchased ? PURCHASE : { status };
     },
     async isUnlocked() {
       assertAvailable();

@@ -27,7 +27,7 @@ export const onboarding = {
   files: {
     title: 'Find any file by name',
     message: 'Allow file access to open documents, photos and downloads.',
-    note: 'Keyhop reads names, never contents',
+    note: 'File contents are never read',
     action: 'Allow file access',
   },
   notifications: {
@@ -118,6 +118,7 @@ export const onboarding = {
     },
     searchApp: 'List Keyhop search as an app',
     searchAppHint: 'For gestures that can only open an app',
+    searchAppFailed: 'Android did not make that change. Try again.',
     ways: {
       widget: {
         title: 'Add the search widget',

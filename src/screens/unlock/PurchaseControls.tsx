@@ -32,6 +32,15 @@ export function PurchaseControls(): React.JSX.Element {
     billing.getPrice().then(setPrice, () => setOutcome('unavailable'));
   }, [billing]);
 
+  // A payment can stay pending for days, and must not look unpaid meanwhile.
+  useEffect(() => {
+    void dispatch(requestPurchase('restore')).then(status => {
+      if (status === 'pending') {
+        setOutcome(status);
+      }
+    });
+  }, [dispatch]);
+
   async function handleRequest(method: 'buy' | 'restore'): Promise<void> {
     setRunningMethod(method);
     setOutcome(await dispatch(requestPurchase(method)));
@@ -52,7 +61,7 @@ export function PurchaseControls(): React.JSX.Element {
       <Button
         label={price ? t('unlock.buyFor', { price }) : t('unlock.buy')}
         isBusy={runningMethod === 'buy'}
-        isDisabled={runningMethod === 'restore'}
+        isDisabled={runningMethod === 'restore' || outcome === 'pending'}
         onPress={() => handleRequest('buy')}
       />
       <Button

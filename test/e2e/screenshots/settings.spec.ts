@@ -14,6 +14,7 @@ captureScreen('unlock', async page => {
 for (const [billingOutcome, expectedText] of [
   ['purchased', 'Thank you'],
   ['pending', 'Payment pending'],
+  ['cancelled', 'Purchase cancelled'],
   ['unavailable', 'Try again later'],
 ]) {
   captureScreen(
@@ -26,6 +27,12 @@ for (const [billingOutcome, expectedText] of [
     { phone: { billingOutcome } },
   );
 }
+
+captureScreen('unlock-nothing-to-restore', async page => {
+  await openSettings(page, 'Unlock Keyhop');
+  await pressButton(page, 'Restore purchase');
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+});
 
 // In the background, the reminder's 3 s do not run out before the picture is taken.
 captureScreen(
@@ -47,3 +54,59 @@ captureScreen(
   },
   { parameters: { beta: 1 } },
 );
+
+for (const [name, title, expectedText] of [
+  ['search-behaviour', undefined, 'Hidden items'],
+  ['pinned-items', /^Pinned items/, 'Bluetooth'],
+  ['hidden-items', /^Hidden items/, 'Wi-Fi'],
+] as const) {
+  const customizations = {
+    pinnedIds: ['setting:bluetooth', 'assistant:weather'],
+    hiddenIds: ['setting:wifi'],
+    overrides: [],
+  };
+  captureScreen(
+    name,
+    async page => {
+      await openSettings(page, 'Search behaviour');
+      if (title) {
+        await pressButton(page, title);
+      }
+      await expect(page.getByText(expectedText).last()).toBeAttached();
+    },
+    { slices: { customizations } },
+  );
+}
+
+captureScreen(
+  'storage-unread',
+  async page => {
+    await expect(page.getByText('could not be read')).toBeVisible();
+  },
+  { phone: { unreadableKeys: ['persist:usage'] } },
+);
+
+captureScreen(
+  'storage-damaged',
+  async page => {
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await expect(page.getByText('Unlock Keyhop')).toBeVisible();
+  },
+  { phone: { storageFailure: 'write' }, slices: { usage: { records: 1 } } },
+);
+
+captureScreen('recovery', async page => {
+  await page.getByRole('tab', { name: 'Settings' }).waitFor();
+  await page.evaluate(() => {
+    // React logs the caught error, and a logged error would fail the test.
+    console.error = () => {};
+    Object.defineProperty(window.phone!.services.deviceInfo, 'appVersion', {
+      enumerable: false,
+      get() {
+        throw new Error('appVersion is unreadable');
+      },
+    });
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+});

@@ -42,6 +42,19 @@ captureScreen(
 );
 
 captureScreen(
+  'launch-shortcut-failed',
+  async page => {
+    await expect(page.getByText('No app can open this.')).toBeVisible();
+  },
+  {
+    phone: {
+      entryRequest: { type: 'launch', shortcutId: 'assistant:weather' },
+      nextLaunchError: 'no_handler',
+    },
+  },
+);
+
+captureScreen(
   'pick-shortcut',
   async page => {
     await expect(page.getByText('Keyhop search')).toBeVisible();

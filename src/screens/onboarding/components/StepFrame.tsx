@@ -67,10 +67,14 @@ export function StepFrame({
   const position = STEP_NAMES.indexOf(step);
   return (
     <ScreenFrame>
-      {position > 0 && <StepHeader position={position} onSkip={onSkip} />}
+      {position > 0 ? (
+        <StepHeader position={position} onSkip={onSkip} />
+      ) : (
+        <View className="h-14" />
+      )}
       <ScrollView
         tabIndex={0}
-        contentContainerClassName="w-full max-w-xl grow justify-center gap-3 self-center px-3 py-2"
+        contentContainerClassName="w-full max-w-xl gap-3 self-center px-3 py-2"
       >
         {children}
       </ScrollView>

@@ -21,7 +21,7 @@ export function StepHeading({ step }: StepHeadingProps): React.JSX.Element {
       <AppText role="heading" variant="display" className="text-center">
         {t(`onboarding.${step}.title`)}
       </AppText>
-      <AppText color="muted" className="text-center">
+      <AppText color="muted" className="px-4 text-center">
         {t(`onboarding.${step}.message`)}
       </AppText>
     </View>
@@ -44,8 +44,10 @@ export function StepIntroduction({
     query: example.query,
     title: example.rows[0].shortcut.title,
   });
+  // Centring would move the picture whenever a step's footer changes height.
+  const paddingTop = Math.max(scaledHeight - ILLUSTRATION_MIN_HEIGHT, 0) / 4;
   return (
-    <>
+    <View className="gap-3" style={{ paddingTop }}>
       {scaledHeight >= ILLUSTRATION_MIN_HEIGHT && (
         <SearchIllustration label={label} {...example} />
       )}
@@ -56,6 +58,6 @@ export function StepIntroduction({
           {t(`onboarding.${step}.note`)}
         </AppText>
       </View>
-    </>
+    </View>
   );
 }
