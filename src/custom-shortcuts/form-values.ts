@@ -3,7 +3,8 @@ import type { Intent, IntentExtra } from '../model/intent';
 import type { CustomShortcut } from '../model/shortcut';
 import type { AppTarget, CustomTarget } from '../model/target';
 import { parseSharedText, type SharedText } from './shared-text';
-import type { TemplateId } from './templates';
+import { findTemplateMatch } from './template-matching';
+import { createTemplateTitle, type TemplateId } from './templates';
 import { parseWebAddress } from './url-parsing';
 
 /** The fields that a shortcut of any source has. */
@@ -103,6 +104,24 @@ export function toTargetValues({
     case 'task':
       return { targetType: 'task', taskName: target.taskName };
   }
+}
+
+/** The fields that reopen a stored shortcut as the template that made it, if one did. */
+export function toTemplateValues({
+  source,
+  target,
+}: CustomShortcut): Partial<ShortcutFormValues> | undefined {
+  const match = source === 'custom' ? findTemplateMatch(target) : undefined;
+  return (
+    match && {
+      ...match,
+      targetType: 'template',
+      suggestedTitle: createTemplateTitle(
+        match.templateId,
+        match.templateInput,
+      ),
+    }
+  );
 }
 
 export function toSharedValues(shared: SharedText): ShortcutFormValues {

@@ -24,6 +24,14 @@ const STOPWATCH = {
   className: 'com.example.clock.Stopwatch',
   label: 'Stopwatch',
 };
+const TEXT_SHORTCUT = {
+  ...WIKI,
+  title: 'Text 5550134',
+  target: {
+    type: 'intent',
+    intent: { action: 'android.intent.action.SENDTO', data: 'smsto:5550134' },
+  },
+};
 
 test('a link without an app blocks Save until it changes', async () => {
   const phone = await startApp();
@@ -120,6 +128,21 @@ test('a template needs only its one field', async () => {
   expect(listStoredShortcuts(phone)).toMatchObject([
     { title: 'Text 5550134', target: { intent: { data: 'smsto:5550134' } } },
   ]);
+});
+
+test('a template reopens as its one field, and its name follows', async () => {
+  const phone = await openStoredShortcut(TEXT_SHORTCUT);
+  await fillField('Phone number', '555 0199');
+  await saveShortcut(phone);
+  expect(listStoredShortcuts(phone)).toMatchObject([
+    { title: 'Text 5550199', target: { intent: { data: 'smsto:5550199' } } },
+  ]);
+});
+
+test('a stored template can show the fields of its intent', async () => {
+  await openStoredShortcut(TEXT_SHORTCUT);
+  await pressControl('Show all fields');
+  expect(screen.getByLabelText('Data')).toHaveDisplayValue('smsto:5550134');
 });
 
 test("another app's shortcut is stored with the source widget", async () => {

@@ -44,6 +44,7 @@ export const shortcuts = {
     goBack: 'Go back',
     useTemplate: 'Use a template',
     fromApp: 'From another app',
+    showAllFields: 'Show all fields',
     fromScratch: 'Start from scratch',
   },
   targetTypes: {

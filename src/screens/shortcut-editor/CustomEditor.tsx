@@ -12,6 +12,7 @@ import {
   type ShortcutFormValues,
   toSharedValues,
   toTargetValues,
+  toTemplateValues,
 } from '../../custom-shortcuts/form-values';
 import type { SharedText } from '../../custom-shortcuts/shared-text';
 import { getDefaultIcon } from '../../custom-shortcuts/target-description';
@@ -42,7 +43,10 @@ function createInitialValues(
   if (!stored) {
     return shared ? toSharedValues(shared) : BLANK_FORM_VALUES;
   }
-  const values = { ...BLANK_FORM_VALUES, ...toTargetValues(stored) };
+  const values = {
+    ...BLANK_FORM_VALUES,
+    ...(toTemplateValues(stored) ?? toTargetValues(stored)),
+  };
   const isDefaultIcon = isEqual(stored.icon, getDefaultIcon(values, apps));
   return {
     ...values,

@@ -145,6 +145,20 @@ capture(
   'Navigate to 10 Market Street',
 );
 capture(
+  'editor-template-stored',
+  async page => {
+    await pressButtons(
+      page,
+      'New shortcut',
+      'Use a template',
+      /^Start a timer/,
+    );
+    await page.getByLabel('Minutes').fill('25');
+    await pressButtons(page, 'Save', /^25 minute timer/);
+  },
+  'Start a timer',
+);
+capture(
   'editor-apps',
   async page => {
     await startShortcut(page, 'App');

@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import React, { useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -8,7 +9,10 @@ import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import { parseTarget } from '../../../custom-shortcuts/form-schema';
-import type { ShortcutFormValues } from '../../../custom-shortcuts/form-values';
+import {
+  type ShortcutFormValues,
+  toTargetValues,
+} from '../../../custom-shortcuts/form-values';
 import {
   describeTarget,
   getDefaultIcon,
@@ -49,7 +53,7 @@ export function FormStep({
   const isInStore = useAppSelector(
     state => selectStoredShortcut(state, stored?.id) !== undefined,
   );
-  const { control } = useShortcutForm();
+  const { control, setTarget } = useShortcutForm();
   const { isSubmitting } = useFormState({ control });
   // `useWatch` types every field as optional, but each has a default value.
   const values = useWatch({ control }) as ShortcutFormValues;
@@ -145,6 +149,19 @@ export function FormStep({
         <DetailsSection />
         {!isTemplate && targetSection}
         {!stored && isGuided && <StartFromScratchButton />}
+        {stored && isTemplate && (
+          <Button
+            variant="text"
+            size="small"
+            icon={SlidersHorizontal}
+            label={t('shortcuts.editor.showAllFields')}
+            onPress={() =>
+              setTarget(
+                toTargetValues({ source, target: target ?? stored.target }),
+              )
+            }
+          />
+        )}
         {stored && isInStore && <VisibilitySection id={stored.id} />}
       </FormScrollView>
     </Screen>
