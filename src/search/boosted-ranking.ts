@@ -21,7 +21,7 @@ import { getPostings, type Search } from './search';
 import type { SearchItem } from './types';
 
 /** Running a matcher on an entry costs about as much as reading this many postings. */
-const POSTINGS_PER_MATCH_ATTEMPT = 2;
+const POSTINGS_PER_MATCH_ATTEMPT = 6;
 
 /** The boosted entries that have the query's characters and could reach `minScore`. */
 function listContenders<Item extends SearchItem>(
@@ -40,7 +40,7 @@ function listContenders<Item extends SearchItem>(
   const { length } = boostedEntries;
   for (let index = 0; index < length; index++) {
     const boosted = boostedEntries[index];
-    const missingMask = characterMask & ~boosted.entry.characterMask;
+    const missingMask = characterMask & ~boosted.characterMask;
     if (
       !(allowsTypos ? missingMask & (missingMask - 1) : missingMask) &&
       (!(firstLetterMask & ~boosted.relatedMask) ||
@@ -59,8 +59,7 @@ function narrowContenders<Item extends SearchItem>(
   matcher: Matcher,
   contenders: BoostedEntry<Item>[],
 ): BoostedEntry<Item>[] {
-  const { entries } = source;
-  const { boostedOrHidden } = search.scope;
+  const { boostedOrHidden } = source;
   const postings = getPostings(search, source, matcher);
   const { length } = postings;
   if (length > contenders.length * POSTINGS_PER_MATCH_ATTEMPT) {
@@ -68,7 +67,7 @@ function narrowContenders<Item extends SearchItem>(
   }
   const narrowed: BoostedEntry<Item>[] = [];
   for (let index = 0; index < length; index++) {
-    const boosted = boostedOrHidden.get(entries[postings[index]]);
+    const boosted = boostedOrHidden.get(postings[index]);
     if (boosted !== undefined) {
       narrowed.push(boosted);
     }
@@ -98,10 +97,13 @@ export function findBoostedCandidates<Item extends SearchItem>(
       const narrowed = narrowContenders(search, source, matcher, contenders);
       for (let index = 0; index < narrowed.length; index++) {
         const boosted = narrowed[index];
-        const { entry } = boosted;
-        if (initialsMask & ~entry.initialsMask || matchedEntries.has(boosted)) {
+        if (
+          initialsMask & ~boosted.initialsMask ||
+          matchedEntries.has(boosted)
+        ) {
           continue;
         }
+        const { entry } = boosted;
         const match = matchEntry(entry);
         if (match === undefined) {
           continue;
@@ -114,7 +116,7 @@ export function findBoostedCandidates<Item extends SearchItem>(
         );
         if (score >= minScore && !isExpired(entry.item, context.now)) {
           const tieRank = calculateTieRank(kind, source.rank, isAtStart);
-          candidates.push({ entry, match, score, tieRank });
+          candidates.push({ entry, kind, match, score, tieRank });
         }
       }
     }

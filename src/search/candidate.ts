@@ -6,22 +6,10 @@ import type { SearchItem } from './types';
 /** Larger than any score, so that a typo follows every literal match. */
 const TYPO_PENALTY = 1000;
 
-/** Among equal scores in one source, the lower rank wins. */
-const KIND_RANKS: Record<MatchKind, number> = {
-  exact: 0,
-  titlePrefix: 0,
-  consecutiveInitials: 1,
-  skippingInitials: 2,
-  prefix: 2,
-  substring: 2,
-  phoneNumber: 3,
-  scatteredInitials: 4,
-  typo: 0,
-};
-
 /** A matched entry with everything that decides its rank. */
 export interface Candidate<Item extends SearchItem> {
   entry: Entry<Item>;
+  kind: MatchKind;
   match: Match;
   /** Includes the penalty of a typo. */
   score: number;
@@ -41,7 +29,7 @@ export function calculateTieRank(
   return (
     (kind === 'exact' ? 0 : 1_000_000) +
     sourceRank * 100 +
-    KIND_RANKS[kind] * 10 +
+    (kind === 'consecutiveInitials' ? 0 : 10) +
     (isAtStart ? 0 : 1)
   );
 }
@@ -55,4 +43,27 @@ export function compareCandidates(
     a.tieRank - b.tieRank ||
     compareItems(a.entry.item, b.entry.item)
   );
+}
+
+/** The best `limit` candidates of two sorted lists. */
+export function mergeCandidates<Item extends SearchItem>(
+  first: readonly Candidate<Item>[],
+  second: readonly Candidate<Item>[],
+  limit: number,
+): Candidate<Item>[] {
+  const merged: Candidate<Item>[] = [];
+  let firstIndex = 0;
+  let secondIndex = 0;
+  while (
+    firstIndex < first.length &&
+    secondIndex < second.length &&
+    merged.length < limit
+  ) {
+    const takesFirst =
+      compareCandidates(first[firstIndex], second[secondIndex]) < 0;
+    merged.push(takesFirst ? first[firstIndex++] : second[secondIndex++]);
+  }
+  return merged
+    .concat(first.slice(firstIndex), second.slice(secondIndex))
+    .slice(0, limit);
 }

@@ -1,21 +1,20 @@
 import { CharacterType } from './character-folding';
 import type { Entry } from './entry';
-import { isLongField, type Field } from './field';
+import { isLongField, toCompactOffset, type Field } from './field';
 import {
   createTitlePrefixKey,
   createWholeTextKey,
+  createWordPrefixKey,
   INITIALS_KEY_LENGTH,
   KeyKind,
-  MIN_TYPO_KEY_TEXT_LENGTH,
   SCATTERED_INITIALS_KEY_LENGTH,
   TITLE_PREFIX_KEY_LENGTH,
   WEIGHTS,
-  WORD_PREFIX_KEY_LENGTH,
 } from './index-keys';
 
 // These functions compute the sums of index-keys.ts incrementally, since they dominate indexing.
 
-const [FIRST_WEIGHT, SECOND_WEIGHT, THIRD_WEIGHT] = WEIGHTS;
+const [WEIGHT_0, WEIGHT_1, WEIGHT_2, WEIGHT_3, WEIGHT_4] = WEIGHTS;
 
 /** Adds each run of one to three code units. */
 function addRunKeys(keys: number[], kind: number, text: string): void {
@@ -23,37 +22,63 @@ function addRunKeys(keys: number[], kind: number, text: string): void {
   let third = 0;
   for (let index = text.length - 1; index >= 0; index--) {
     const first = text.charCodeAt(index);
-    const unigramKey = kind + first * FIRST_WEIGHT;
-    const bigramKey = unigramKey + second * SECOND_WEIGHT;
-    keys.push(unigramKey, bigramKey, bigramKey + third * THIRD_WEIGHT);
+    const unigramKey = kind + first * WEIGHT_0;
+    const bigramKey = unigramKey + second * WEIGHT_1;
+    keys.push(unigramKey, bigramKey, bigramKey + third * WEIGHT_2);
     third = second;
     second = first;
   }
 }
 
-function addSeparatorKeys(keys: number[], { text, types }: Field): void {
-  let index = types.indexOf(CharacterType.separator);
-  while (index >= 0) {
-    keys.push(KeyKind.substring + text.charCodeAt(index) * FIRST_WEIGHT);
-    index = types.indexOf(CharacterType.separator, index + 1);
+/** Adds the keys of the punctuation and emoji between two words. */
+function addSymbolKeys(
+  keys: number[],
+  text: string,
+  start: number,
+  end: number,
+): void {
+  addRunKeys(keys, KeyKind.substring, text.slice(start, end));
+  for (let offset = start; offset < end; offset++) {
+    if (offset === 0 || text[offset - 1] === ' ') {
+      keys.push(createWordPrefixKey(text[offset]));
+    }
   }
 }
 
-/** Adds each prefix of the text at `start`, the longest ones also with each wildcard. */
-function addWordPrefixKeys(keys: number[], text: string, start: number): void {
-  const length = Math.min(text.length - start, WORD_PREFIX_KEY_LENGTH);
-  const terms: number[] = [];
-  let key: number = KeyKind.wordPrefix;
-  for (let index = 0; index < length; index++) {
-    const term = text.charCodeAt(start + index) * WEIGHTS[index];
-    key += term;
-    keys.push(key);
-    if (index + 1 >= MIN_TYPO_KEY_TEXT_LENGTH) {
-      for (let wildcardIndex = 0; wildcardIndex < index; wildcardIndex++) {
-        keys.push(key - terms[wildcardIndex]);
-      }
+function addSeparatorKeys(keys: number[], { text, types }: Field): void {
+  let start = types.indexOf(CharacterType.separator);
+  while (start >= 0) {
+    let end = start + 1;
+    while (types[end] === CharacterType.separator) {
+      end++;
     }
-    terms.push(term);
+    // No query is a lone space.
+    if (end - start > 1 || text[start] !== ' ') {
+      addSymbolKeys(keys, text, start, end);
+    }
+    start = types.indexOf(CharacterType.separator, end);
+  }
+}
+
+/** Adds each prefix of `text` at `start`, and the wildcard keys that `listTypoKeys` names. */
+function addWordPrefixKeys(keys: number[], text: string, start: number): void {
+  // Past the end of `text`, a term is 0.
+  const term0 = text.charCodeAt(start) * WEIGHT_0;
+  const term1 = (text.charCodeAt(start + 1) || 0) * WEIGHT_1;
+  const term2 = (text.charCodeAt(start + 2) || 0) * WEIGHT_2;
+  const term3 = (text.charCodeAt(start + 3) || 0) * WEIGHT_3;
+  const term4 = (text.charCodeAt(start + 4) || 0) * WEIGHT_4;
+  const key1 = KeyKind.wordPrefix + term0;
+  const key2 = key1 + term1;
+  const key3 = key2 + term2;
+  const key4 = key3 + term3;
+  const key5 = key4 + term4;
+  keys.push(key1, key2, key3, key3 - term1);
+  if (term3 > 0) {
+    keys.push(key4, key4 - term0, key4 - term1, key4 - term2);
+  }
+  if (term4 > 0) {
+    keys.push(key5, key5 - term0, key5 - term1, key5 - term2, key5 - term3);
   }
 }
 
@@ -81,10 +106,10 @@ function addSubsequenceKeys(
 }
 
 function addInitialsKeys(keys: number[], field: Field): void {
-  const { initials, unsplitWords } = field;
+  const { initials, unsplitInitials } = field;
   if (isLongField(field)) {
     addRunKeys(keys, KeyKind.initials, initials);
-    addRunKeys(keys, KeyKind.initials, unsplitWords?.initials ?? '');
+    addRunKeys(keys, KeyKind.initials, unsplitInitials ?? '');
     addSubsequenceKeys(
       keys,
       KeyKind.scatteredInitials,
@@ -101,7 +126,9 @@ function addFieldKeys(keys: number[], field: Field): void {
   keys.push(createWholeTextKey(text));
   addSeparatorKeys(keys, field);
   addRunKeys(keys, KeyKind.substring, compactText);
-  field.starts.forEach(start => addWordPrefixKeys(keys, text, start));
+  field.starts.forEach(start =>
+    addWordPrefixKeys(keys, compactText, toCompactOffset(field, start)),
+  );
   addInitialsKeys(keys, field);
   if (field.role !== 'keyword') {
     for (let length = 1; length <= TITLE_PREFIX_KEY_LENGTH; length++) {

@@ -2,14 +2,13 @@ import { createCharacterMask } from './character-mask';
 import { createField, type Field } from './field';
 import { hasUmlaut } from './normalization';
 import {
-  parsePhoneNumber,
+  findPhoneNumber,
   readPhoneNumber,
   type PhoneNumber,
 } from './phone-number';
 import type { SearchItem } from './types';
 
 const NO_PHONE_NUMBERS: readonly PhoneNumber[] = [];
-const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 /** An item, prepared for matching. */
 export interface Entry<Item extends SearchItem = SearchItem> {
@@ -21,10 +20,6 @@ export interface Entry<Item extends SearchItem = SearchItem> {
   phoneNumbers: readonly PhoneNumber[];
   /** The title's first letter or digit, or the empty string. */
   firstLetter: string;
-  /** True if an offset in the normalized title is the same in the original. */
-  hasIdentityOffsets: boolean;
-  characterMask: number;
-  initialsMask: number;
 }
 
 export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
@@ -34,9 +29,6 @@ export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
     hasUmlaut(title) ? [createField(title, 'digraphTitle')] : [],
     keywords.map(keyword => createField(keyword, 'keyword')),
   );
-  const phoneNumbers = parsePhoneNumbers(item, titleField);
-  const texts = fields.map(field => field.compactText);
-  const digits = phoneNumbers.map(phoneNumber => phoneNumber.digits);
   return {
     item,
     fields,
@@ -44,24 +36,30 @@ export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
       keywords.length > 0
         ? createField([title, ...keywords].join(' '), 'title')
         : undefined,
-    phoneNumbers,
+    phoneNumbers: parsePhoneNumbers(item, titleField),
     firstLetter: titleField.initials.charAt(0),
-    hasIdentityOffsets:
-      titleField.text.length === title.length &&
-      PRINTABLE_ASCII_PATTERN.test(title),
-    characterMask: createCharacterMask(texts.concat(digits).join('')),
-    initialsMask: createCharacterMask(
-      fields.map(field => field.initials).join(''),
-    ),
   };
 }
 
-/** A contact without a name has its number as its title, so that counts too. */
+export function createEntryCharacterMask({
+  fields,
+  phoneNumbers,
+}: Entry): number {
+  const texts = fields.map(field => field.compactText);
+  const digits = phoneNumbers.map(phoneNumber => phoneNumber.digits);
+  return createCharacterMask(texts.concat(digits).join(''));
+}
+
+export function createEntryInitialsMask({ fields }: Entry): number {
+  return createCharacterMask(fields.map(field => field.initials).join(''));
+}
+
+/** A number in the title counts too, as for a contact without a name. */
 function parsePhoneNumbers(
   item: SearchItem,
   titleField: Field,
 ): readonly PhoneNumber[] {
-  const titleNumber = parsePhoneNumber(titleField.text);
+  const titleNumber = findPhoneNumber(titleField.text);
   if (titleNumber === undefined && !item.phoneNumbers?.length) {
     return NO_PHONE_NUMBERS;
   }

@@ -4,6 +4,7 @@ import {
   removeSeparators,
   type NormalizedText,
 } from './normalization';
+import type { TextRange } from './types';
 
 /** Text past this length is not searched, which bounds the cost of one item. */
 const MAX_FIELD_LENGTH = 512;
@@ -13,20 +14,19 @@ const MAX_SHORT_FIELD_WORD_COUNT = 5;
 
 export type FieldRole = 'title' | 'digraphTitle' | 'keyword';
 
-export interface Words {
-  /** The offset of each word in the field's text. */
-  starts: readonly number[];
-  /** The first code unit of each word. */
-  initials: string;
-}
-
 /** A title or a keyword, prepared for matching. */
-export interface Field extends FoldedText, Words {
+export interface Field extends FoldedText {
   role: FieldRole;
   /** `text` without separators. */
   compactText: string;
-  /** The words without inner splits ("YouTube" as one), if they differ. */
-  unsplitWords: Words | undefined;
+  /** The offset of each word in `text`. */
+  starts: readonly number[];
+  /** The first code unit of each word. */
+  initials: string;
+  /** The initials without inner splits ("YouTube" as one word), if they differ. */
+  unsplitInitials: string | undefined;
+  /** True if each code unit of `text` is a whole character at the same offset of the original. */
+  hasIdentityOffsets: boolean;
 }
 
 export function normalizeField(
@@ -41,37 +41,103 @@ export function normalizeField(
 
 export function createField(original: string, role: FieldRole): Field {
   const folded = normalizeField(original, role);
-  const { text, types } = folded;
+  const { text, types, offsets } = folded;
+  const starts = listWordStarts(types);
+  const unsplitStarts = listUnsplitStarts(folded, starts);
+  return {
+    role,
+    text,
+    types,
+    compactText: removeSeparators(folded),
+    // The copy drops the spare capacity that `push` reserved.
+    starts: starts.slice(),
+    initials: joinInitials(text, starts),
+    unsplitInitials:
+      unsplitStarts.length < starts.length
+        ? joinInitials(text, unsplitStarts)
+        : undefined,
+    hasIdentityOffsets:
+      text.length === original.length &&
+      !types.includes(CharacterType.hangulInitial) &&
+      isIdentity(offsets),
+  };
+}
+
+export function isLongField(field: Field): boolean {
+  return field.starts.length > MAX_SHORT_FIELD_WORD_COUNT;
+}
+
+/** Converts an offset in `text` to the offset of the same code unit in `compactText`. */
+export function toCompactOffset({ types }: Field, offset: number): number {
+  let compactOffset = offset;
+  let separatorOffset = types.indexOf(CharacterType.separator);
+  while (separatorOffset >= 0 && separatorOffset < offset) {
+    compactOffset--;
+    separatorOffset = types.indexOf(
+      CharacterType.separator,
+      separatorOffset + 1,
+    );
+  }
+  return compactOffset;
+}
+
+function toTextOffset({ types }: Field, compactOffset: number): number {
+  let offset = compactOffset;
+  let separatorOffset = types.indexOf(CharacterType.separator);
+  while (separatorOffset >= 0 && separatorOffset <= offset) {
+    offset++;
+    separatorOffset = types.indexOf(
+      CharacterType.separator,
+      separatorOffset + 1,
+    );
+  }
+  return offset;
+}
+
+/** Converts a non-empty range of `compactText` to the range of `text` that covers it. */
+export function toTextRange(
+  field: Field,
+  compactStart: number,
+  length: number,
+): TextRange {
+  return {
+    start: toTextOffset(field, compactStart),
+    end: toTextOffset(field, compactStart + length - 1) + 1,
+  };
+}
+
+/** The `starts` that follow a separator, other than an apostrophe inside a word. */
+export function listUnsplitStarts(
+  { text, types }: FoldedText,
+  starts: readonly number[],
+): number[] {
+  return starts.filter(start => {
+    const followsInnerApostrophe =
+      start >= 2 &&
+      text[start - 1] === "'" &&
+      types[start - 2] !== CharacterType.separator;
+    return (
+      start === 0 ||
+      (types[start - 1] === CharacterType.separator && !followsInnerApostrophe)
+    );
+  });
+}
+
+function listWordStarts(types: string): number[] {
   const starts: number[] = [];
+  const { hangulInitial } = CharacterType;
   let previousType: string = CharacterType.separator;
   for (let offset = 0; offset < types.length; offset++) {
     const type = types[offset];
     if (
-      type === CharacterType.hangulInitial ||
+      type === hangulInitial ||
       (type !== previousType && isWordBoundary(previousType, type))
     ) {
       starts.push(offset);
     }
     previousType = type;
   }
-  const unsplitStarts = starts.filter(start => isUnsplitStart(folded, start));
-  const words = createWords(text, starts);
-  return {
-    role,
-    text,
-    types,
-    compactText: removeSeparators(folded),
-    starts: words.starts,
-    initials: words.initials,
-    unsplitWords:
-      unsplitStarts.length < starts.length
-        ? createWords(text, unsplitStarts)
-        : undefined,
-  };
-}
-
-export function isLongField(field: Field): boolean {
-  return field.starts.length > MAX_SHORT_FIELD_WORD_COUNT;
+  return starts;
 }
 
 /** Any change of type starts a word, except within "Word" and a Hangul syllable. */
@@ -87,22 +153,10 @@ function isWordBoundary(previousType: string, type: string): boolean {
   );
 }
 
-/** True after a separator, other than an apostrophe inside a word. */
-function isUnsplitStart({ text, types }: FoldedText, start: number): boolean {
-  const followsInnerApostrophe =
-    start >= 2 &&
-    text[start - 1] === "'" &&
-    types[start - 2] !== CharacterType.separator;
-  return (
-    start === 0 ||
-    (types[start - 1] === CharacterType.separator && !followsInnerApostrophe)
-  );
+function joinInitials(text: string, starts: readonly number[]): string {
+  return starts.map(start => text[start]).join('');
 }
 
-function createWords(text: string, starts: number[]): Words {
-  return {
-    // The copy drops the spare capacity that `push` reserved.
-    starts: starts.slice(),
-    initials: starts.map(start => text[start]).join(''),
-  };
+function isIdentity(offsets: readonly number[]): boolean {
+  return offsets.every((offset, index) => offset === index);
 }

@@ -1,37 +1,20 @@
-import { foldCharacter } from './character-folding';
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+
 import type { Entry } from './entry';
 import { normalizeField } from './field';
 import type { Match } from './matchers/matcher';
 import type { TextRange } from './types';
 
-const ZERO_WIDTH_JOINER = '\u200d';
-
-function isRegionalIndicator(text: string): boolean {
-  return text.length === 2 && text >= '\u{1F1E6}' && text <= '\u{1F1FF}';
-}
-
-/** True if `character` is drawn as a part of the `grapheme` before it. */
-function extendsGrapheme(grapheme: string, character: string): boolean {
-  const isHangulVowelOrFinal = character >= '\u1160' && character <= '\u11ff';
-  return (
-    foldCharacter(character).text === '' ||
-    isHangulVowelOrFinal ||
-    grapheme.endsWith(ZERO_WIDTH_JOINER) ||
-    (isRegionalIndicator(grapheme) && isRegionalIndicator(character))
-  );
-}
-
-/** For each code unit of `title`, its grapheme. Hermes has no `Intl.Segmenter`. */
-function listGraphemeRanges(title: string): TextRange[] {
+/** For each code unit of `title` up to `lastOffset`, its grapheme. */
+function listGraphemeRanges(title: string, lastOffset: number): TextRange[] {
   const ranges: TextRange[] = [];
-  let range = { start: 0, end: 0 };
-  for (const character of title) {
-    if (!extendsGrapheme(title.slice(range.start, range.end), character)) {
-      range = { start: range.end, end: range.end };
-    }
-    range.end += character.length;
+  for (const { index, segment } of graphemeSegments(title)) {
+    const range = { start: index, end: index + segment.length };
     while (ranges.length < range.end) {
       ranges.push(range);
+    }
+    if (range.end > lastOffset) {
+      break;
     }
   }
   return ranges;
@@ -65,12 +48,13 @@ export function createHighlights(
     field === entry.combinedField
       ? ranges.filter(range => range.end <= entry.fields[0].text.length)
       : ranges;
-  if (entry.hasIdentityOffsets) {
+  if (field.hasIdentityOffsets) {
     return mergeRanges(titleRanges);
   }
   const { title } = entry.item;
   const { offsets } = normalizeField(title, field.role);
-  const graphemeRanges = listGraphemeRanges(title);
+  const lastEnd = Math.max(1, ...titleRanges.map(range => range.end));
+  const graphemeRanges = listGraphemeRanges(title, offsets[lastEnd - 1]);
   return mergeRanges(
     titleRanges.map(({ start, end }) => ({
       start: graphemeRanges[offsets[start]].start,

@@ -24,13 +24,11 @@ export const WEIGHTS = [1_299_709, 746_773, 350_377, 104_729, 7919].map(
   prime => prime * 2,
 );
 
-export const WORD_PREFIX_KEY_LENGTH = WEIGHTS.length;
+const WORD_PREFIX_KEY_LENGTH = WEIGHTS.length;
 const SUBSTRING_KEY_LENGTH = 3;
 export const INITIALS_KEY_LENGTH = 3;
 export const SCATTERED_INITIALS_KEY_LENGTH = 2;
 export const TITLE_PREFIX_KEY_LENGTH = 3;
-/** Wildcard keys exist for prefixes of this length and longer. */
-export const MIN_TYPO_KEY_TEXT_LENGTH = 4;
 /** Stands for any code unit: it adds nothing to the sum. */
 const WILDCARD = '\0';
 
@@ -56,7 +54,7 @@ export function createTitlePrefixKey(compactText: string): number {
   return createKey(KeyKind.titlePrefix, compactText, TITLE_PREFIX_KEY_LENGTH);
 }
 
-function createWordPrefixKey(prefix: string): number {
+export function createWordPrefixKey(prefix: string): number {
   return createKey(KeyKind.wordPrefix, prefix, WORD_PREFIX_KEY_LENGTH);
 }
 
@@ -70,33 +68,35 @@ function listWindowKeys(kind: number, text: string, length: number): number[] {
   return keys;
 }
 
-/** Keys of any entry whose text without separators has the non-empty `compactText`. */
-export function listSubstringKeys(compactText: string): number[] {
-  return listWindowKeys(KeyKind.substring, compactText, SUBSTRING_KEY_LENGTH);
-}
-
-/** Keys of any entry that has each code unit of `text`, separators included. */
-export function listCharacterKeys(text: string): number[] {
-  return text.split('').map(unit => createKey(KeyKind.substring, unit, 1));
+/** Keys of any entry that has `text` among its letters and digits, or between two words. */
+export function listSubstringKeys(text: string): number[] {
+  return listWindowKeys(KeyKind.substring, text, SUBSTRING_KEY_LENGTH);
 }
 
 /** Keys of any entry with a word that starts with `token`. */
 export function listWordPrefixKeys(token: FoldedText): number[] {
-  const keys = startsWithSeparator(token)
-    ? listCharacterKeys(token.text)
-    : [createWordPrefixKey(token.text)];
   const compactText = removeSeparators(token);
+  if (startsWithSeparator(token)) {
+    return [
+      createWordPrefixKey(token.text[0]),
+      ...listSubstringKeys(compactText || token.text),
+    ];
+  }
+  const key = createWordPrefixKey(compactText);
   return compactText.length > WORD_PREFIX_KEY_LENGTH
-    ? keys.concat(listSubstringKeys(compactText))
-    : keys;
+    ? [key, ...listSubstringKeys(compactText)]
+    : [key];
 }
 
-/** An entry with a word prefix one edit away from `typed` has at least one of these keys. */
-export function listTypoKeys(typed: string): number[] {
-  const editCount = WORD_PREFIX_KEY_LENGTH - 1;
+/**
+ * An entry with a word prefix one edit away from `typed`, at `firstEditIndex` or later,
+ * has at least one of these keys.
+ */
+export function listTypoKeys(typed: string, firstEditIndex: number): number[] {
+  const intactLength = Math.min(typed.length, WORD_PREFIX_KEY_LENGTH) - 1;
   // A later edit leaves these code units intact.
-  const keys = [createWordPrefixKey(typed.slice(0, editCount))];
-  for (let index = 0; index < editCount; index++) {
+  const keys = [createWordPrefixKey(typed.slice(0, intactLength))];
+  for (let index = firstEditIndex; index < intactLength; index++) {
     const head = typed.slice(0, index);
     const unit = typed[index];
     const tail = typed.slice(index + 1, WORD_PREFIX_KEY_LENGTH + 1);
@@ -104,7 +104,7 @@ export function listTypoKeys(typed: string): number[] {
       createWordPrefixKey(head + WILDCARD + tail),
       createWordPrefixKey(head + WILDCARD + unit + tail),
       createWordPrefixKey(head + tail),
-      createWordPrefixKey(head + tail.charAt(0) + unit + tail.slice(1)),
+      createWordPrefixKey(head + tail[0] + unit + tail.slice(1)),
     );
   }
   return keys;

@@ -40,6 +40,17 @@ describe('finds', () => {
     ['a typo in an unfinished word', 'trle', 'Telegram'],
     ['a typo in one of several words', 'ortiz bwlla', 'Bella Ortiz'],
     ['a typo in a short word of a longer query', 'jon smith', 'John Smith'],
+    ['a typo in a short word, in any order', 'smith jon', 'John Smith'],
+    ["a typo in a short word's first letter", 'rom weller', 'Tom Weller'],
+    ['a typo in a two-letter word', 'bella pr', 'Bella Ortiz'],
+    ['a typo in place of a space', 'playxstore', 'Play Store'],
+    ['a typo in a title typed without spaces', 'playstroe', 'Play Store'],
+    ['a typo in a word typed without its hyphen', 'wifo', 'Wi-Fi'],
+    ['a typo beside typed punctuation', 'booking.con', 'Booking.com'],
+    ['punctuation that the title lacks, as a typo', 'dr. smith', 'Dr Smith'],
+    ['words in any order, without their punctuation', 'mail k9', 'K-9 Mail'],
+    ['Hangul by leading consonants with a space', 'ㄴㅇㅂ ㅈㄷ', '네이버 지도'],
+    ['symbols alone', '- (', 'Live - (2020)'],
   ])('%s', async (_, query, title) => {
     expect(await rankItems([title], query)).toEqual([title]);
   });
@@ -58,6 +69,8 @@ describe('omits', () => {
     ['a title without one of the words', 'bella cruz', 'Bella Ortiz'],
     ['a title with one word for two tokens', 'bella b', 'Bella Ortiz'],
     ['a typo in three letters', 'tle', 'Telegram'],
+    ['a typo in four letters that span a space', 'note', 'No Time'],
+    ['a regular expression between letters', 'tele.*ram', 'Telegram'],
     ['two typos', 'tilegrem', 'Telegram'],
     ['a typo in a number', '2026', 'Taxes 2025'],
     ['a folded query digraph', 'moe', 'Mo'],
@@ -98,6 +111,8 @@ describe('phone numbers', () => {
     ['the 00 prefix', '004420', '+44 20 7946 0018'],
     ['the international form', '+44 20 79', '020 7946 0018'],
     ['a country code without a plus', '14155550134', '(415) 555-0134'],
+    ['the trunk prefix 8', '8916', '+7 916 123-45-67'],
+    ['the country code for the trunk prefix 8', '+7916', '8 (916) 123-45-67'],
     ['a number stored with "(0)"', '+442079', '+44 (0)20 7946 0018'],
   ])('match by %s', async (_, query, phoneNumber) => {
     const item = { title: 'Ada', phoneNumbers: ['112', phoneNumber] };
@@ -111,6 +126,12 @@ describe('phone numbers', () => {
   ])('do not match by %s', async (_, query) => {
     const item = { title: 'Ada', phoneNumbers: ['+44 20 7946 0018'] };
     expect(await rankItems([item], query)).toEqual([]);
+  });
+
+  test('match inside a title', async () => {
+    expect(await rankItems(['Dentist +33 6 12 34 56 78'], '0612')).toHaveLength(
+      1,
+    );
   });
 
   test('match as the title of a contact without a name', async () => {

@@ -23,35 +23,34 @@ export function normalizeWithOffsets(
   original: string,
   usesDigraphs = false,
 ): NormalizedText {
-  const units: string[] = [];
-  const types: string[] = [];
+  let text = '';
+  let types = '';
   const offsets: number[] = [];
   let offset = 0;
-  let lastUnit = ' ';
+  let previous = ' ';
   for (const character of original) {
     const folded = foldCharacter(character);
-    for (let index = 0; index < folded.text.length; index++) {
-      const unit = folded.text[index];
-      if (unit !== ' ' || lastUnit !== ' ') {
-        units.push(unit);
-        types.push(folded.types[index]);
-        offsets.push(offset);
-      }
-      lastUnit = unit;
+    const current = folded.text;
+    if (current !== '' && (current !== ' ' || previous !== ' ')) {
+      text += current;
+      types += folded.types;
+      previous = current;
     }
-    if (usesDigraphs && hasUmlaut(character) && 'aou'.includes(lastUnit)) {
-      units.push('e');
-      types.push(types[types.length - 1]);
+    if (usesDigraphs && hasUmlaut(character) && 'aou'.includes(previous)) {
+      text += 'e';
+      types += types.slice(-1);
+    }
+    while (offsets.length < text.length) {
       offsets.push(offset);
     }
     offset += character.length;
   }
-  if (lastUnit === ' ') {
-    units.pop();
-    types.pop();
-    offsets.pop();
-  }
-  return { text: units.join(''), types: types.join(''), offsets };
+  const { length } = text.trimEnd();
+  return {
+    text: text.slice(0, length),
+    types: types.slice(0, length),
+    offsets,
+  };
 }
 
 /** The locale-independent form in which queries and titles are compared. */

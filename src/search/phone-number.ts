@@ -5,6 +5,10 @@ const MAX_COUNTRY_CODE_LENGTH = 3;
 /** From this length, a number typed without a plus may include a country code. */
 const MIN_FULL_NUMBER_LENGTH = 11;
 const PHONE_NUMBER_PATTERN = /^[(+]*\d[\d ()./-]*$/;
+/** Among other words, only a plus, an area code or a trunk prefix marks a phone number. */
+const EMBEDDED_NUMBER_PATTERN = / ([(+0][+\d][\d ()./-]{6,})/;
+/** Country code 7 is the one whose trunk prefix, 8, is neither 0 nor the code itself. */
+const TRUNK_8_PATTERN = /^8/;
 
 export interface PhoneNumber {
   digits: string;
@@ -36,6 +40,14 @@ export function parsePhoneNumber(text: string): PhoneNumber | undefined {
     : undefined;
 }
 
+/** Finds a phone number that is all or a part of the normalized `title`. */
+export function findPhoneNumber(title: string): PhoneNumber | undefined {
+  return (
+    parsePhoneNumber(title) ??
+    parsePhoneNumber(EMBEDDED_NUMBER_PATTERN.exec(title)?.[1] ?? '')
+  );
+}
+
 /** The digits that every match has. A typed country code or trunk prefix may be absent. */
 export function getRequiredDigits(typed: PhoneNumber): string {
   const prefixLength =
@@ -52,7 +64,11 @@ export function matchesPhoneNumber(
   stored: PhoneNumber,
   typed: PhoneNumber,
 ): boolean {
-  if (stored.digits.includes(typed.digits)) {
+  if (
+    stored.digits.includes(typed.digits) ||
+    (typed.digits.length > MIN_PHONE_DIGIT_COUNT &&
+      replaceTrunk8(stored).startsWith(replaceTrunk8(typed)))
+  ) {
     return true;
   }
   const mayLackCountryCode = !typed.isInternational;
@@ -70,6 +86,10 @@ export function matchesPhoneNumber(
     }
   }
   return false;
+}
+
+function replaceTrunk8({ digits, isInternational }: PhoneNumber): string {
+  return isInternational ? `+${digits}` : digits.replace(TRUNK_8_PATTERN, '+7');
 }
 
 function startsWithDigits(

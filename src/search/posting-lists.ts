@@ -26,35 +26,44 @@ export function* buildPostingLists(
     entries.length * BUCKETS_PER_ENTRY + 2,
     MAX_BUCKET_COUNT,
   );
-  const offsets = new Uint32Array(bucketCount + 1);
-  const lastEntryIndexes = new Int32Array(bucketCount).fill(-1);
+  // A bucket's length, then its last entry index plus 1. Adjacent, they cost one cache miss.
+  const counters = new Uint32Array(bucketCount * 2);
   const bucketsByEntry: Uint32Array[] = [];
-  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
-    const keys = listEntryKeys(entries[entryIndex]);
-    const buckets: number[] = [];
-    for (let index = 0; index < keys.length; index++) {
+  for (const entry of entries) {
+    const entryNumber = bucketsByEntry.length + 1;
+    const keys = listEntryKeys(entry);
+    const { length } = keys;
+    // The entry's distinct buckets replace its keys.
+    let distinctCount = 0;
+    for (let index = 0; index < length; index++) {
       const bucket = keys[index] % bucketCount;
-      if (lastEntryIndexes[bucket] !== entryIndex) {
-        lastEntryIndexes[bucket] = entryIndex;
-        offsets[bucket]++;
-        buckets.push(bucket);
+      const counterIndex = bucket * 2;
+      if (counters[counterIndex + 1] !== entryNumber) {
+        counters[counterIndex + 1] = entryNumber;
+        counters[counterIndex]++;
+        keys[distinctCount++] = bucket;
       }
     }
-    bucketsByEntry.push(new Uint32Array(buckets));
+    keys.length = distinctCount;
+    bucketsByEntry.push(new Uint32Array(keys));
     yield;
   }
 
-  // Each count becomes its bucket's end, and filling backwards moves that to the start.
-  for (let bucket = 1; bucket <= bucketCount; bucket++) {
-    offsets[bucket] += offsets[bucket - 1];
+  // Each offset starts as its bucket's end, and filling backwards moves it to the start.
+  const offsets = new Uint32Array(bucketCount + 1);
+  let postingCount = 0;
+  for (let bucket = 0; bucket < bucketCount; bucket++) {
+    postingCount += counters[bucket * 2];
+    offsets[bucket] = postingCount;
     if (bucket % BUCKETS_PER_STEP === 0) {
       yield;
     }
   }
+  offsets[bucketCount] = postingCount;
   const entryIndexes =
     entries.length <= MAX_UINT16_ENTRY_COUNT
-      ? new Uint16Array(offsets[bucketCount])
-      : new Uint32Array(offsets[bucketCount]);
+      ? new Uint16Array(postingCount)
+      : new Uint32Array(postingCount);
   for (let entryIndex = entries.length - 1; entryIndex >= 0; entryIndex--) {
     const buckets = bucketsByEntry[entryIndex];
     for (let index = buckets.length - 1; index >= 0; index--) {

@@ -4,10 +4,10 @@ import type { PostingList, PostingLists } from './posting-lists';
 const MAX_INTERSECTED_LENGTH = 3000;
 const MAX_INTERSECTED_LENGTH_RATIO = 16;
 
-/** A condition on an entry's index keys. `keys` requires all of them, and is not empty. */
+/** A condition on an entry's index keys. No list is empty, and `keys` requires all of them. */
 export type KeyCondition =
   | { keys: readonly number[] }
-  | { anyOf: readonly KeyCondition[] }
+  | { anyKey: readonly number[] }
   | { allOf: readonly KeyCondition[] };
 
 const NO_POSTINGS = new Uint16Array(0);
@@ -84,11 +84,14 @@ export function selectPostings(
   if ('keys' in condition) {
     return selectShortestList(postingLists, condition.keys);
   }
-  const selectOperand = (operand: KeyCondition): PostingList =>
-    selectPostings(postingLists, operand);
-  return 'anyOf' in condition
-    ? uniteLists(
-        condition.anyOf.map(selectOperand).filter(list => list.length > 0),
-      )
-    : narrowLists(condition.allOf.map(selectOperand));
+  if ('anyKey' in condition) {
+    return uniteLists(
+      condition.anyKey
+        .map(key => selectShortestList(postingLists, [key]))
+        .filter(list => list.length > 0),
+    );
+  }
+  return narrowLists(
+    condition.allOf.map(operand => selectPostings(postingLists, operand)),
+  );
 }

@@ -7,6 +7,8 @@ export const MAX_QUERY_LENGTH = 256;
 
 /** Separators that people add to or drop from a name. Others, as in "c++", stay literal. */
 const OPTIONAL_SEPARATOR_PATTERN = /[ '_-]/g;
+/** Leading consonants are typed with the spaces between their words. */
+const HANGUL_INITIALS_PATTERN = /^[\u1100-\u1112 ]+$/;
 
 export interface Query extends FoldedText {
   /** `text` without separators. */
@@ -15,7 +17,9 @@ export interface Query extends FoldedText {
   joinedText: string;
   /** The first letter or digit, or the empty string. */
   firstLetter: string;
-  /** The whitespace-separated parts, in typed order. */
+  /** The initials that `text` may stand for, or the empty string. */
+  initials: string;
+  /** The whitespace-separated parts, in typed order. Symbols alone are one token. */
   tokens: readonly FoldedText[];
   phoneNumber: PhoneNumber | undefined;
 }
@@ -26,10 +30,17 @@ export function parseQuery(original: string): Query | undefined {
     return undefined;
   }
   const folded = normalizeWithOffsets(original);
+  return folded.text === '' ? undefined : createQuery(folded);
+}
+
+/** The query as it was after its first `length` code units. */
+export function truncateQuery({ text, types }: Query, length: number): Query {
+  const prefix = text.slice(0, length).trimEnd();
+  return createQuery({ text: prefix, types: types.slice(0, prefix.length) });
+}
+
+function createQuery(folded: FoldedText): Query {
   const { text, types } = folded;
-  if (text === '') {
-    return undefined;
-  }
   const compactText = removeSeparators(folded);
   return {
     text,
@@ -37,7 +48,11 @@ export function parseQuery(original: string): Query | undefined {
     compactText,
     joinedText: text.replace(OPTIONAL_SEPARATOR_PATTERN, ''),
     firstLetter: compactText.charAt(0),
-    tokens: splitTokens(folded),
+    initials:
+      text === compactText || HANGUL_INITIALS_PATTERN.test(text)
+        ? compactText
+        : '',
+    tokens: compactText === '' ? [folded] : splitTokens(folded),
     phoneNumber: parsePhoneNumber(text),
   };
 }

@@ -8,6 +8,8 @@ import type { RankingContext, SearchItem } from './types';
 /** An entry that usage or a pin may lift above its match weight. */
 export interface BoostedEntry<Item extends SearchItem> extends RankingSignals {
   entry: Entry<Item>;
+  characterMask: number;
+  initialsMask: number;
   /** A character mask of the entry's initials and its learned queries' first letters. */
   relatedMask: number;
   maxUnrelatedBonus: number;
@@ -20,14 +22,14 @@ export interface ScopedSource<
   rank: number;
   /** Without hidden items. */
   boostedEntries: BoostedEntry<Item>[];
+  /** By entry index. Holds undefined for a hidden item, so that one lookup excludes both from a scan. */
+  boostedOrHidden: ReadonlyMap<number, BoostedEntry<Item> | undefined>;
 }
 
 /** What a search needs that does not change between keystrokes. */
 export interface RankingScope<Item extends SearchItem> {
   context: RankingContext;
   sources: readonly ScopedSource<Item>[];
-  /** Holds undefined for a hidden item, so that one lookup excludes both from a scan. */
-  boostedOrHidden: ReadonlyMap<Entry<Item>, BoostedEntry<Item> | undefined>;
 }
 
 const queryMasks = new WeakMap<UsageRecord, number>();
@@ -44,10 +46,13 @@ function getQueryMask(record: UsageRecord): number {
 }
 
 function createBoostedEntry<Item extends SearchItem>(
-  entry: Entry<Item>,
+  { entries, characterMasks, initialsMasks }: SourceIndex<Item>,
+  entryIndex: number,
   record: UsageRecord | undefined,
   context: RankingContext,
 ): BoostedEntry<Item> {
+  const entry = entries[entryIndex];
+  const initialsMask = initialsMasks[entryIndex];
   const systemUsage = context.systemUsage.get(entry.item.id);
   const isPinned = context.pinnedIds.has(entry.item.id);
   return {
@@ -55,8 +60,10 @@ function createBoostedEntry<Item extends SearchItem>(
     record,
     systemUsage,
     isPinned,
+    characterMask: characterMasks[entryIndex],
+    initialsMask,
     // eslint-disable-next-line no-bitwise -- The union of two bit sets.
-    relatedMask: entry.initialsMask | (record ? getQueryMask(record) : 0),
+    relatedMask: initialsMask | (record ? getQueryMask(record) : 0),
     maxUnrelatedBonus: calculateMaxUnrelatedBonus({
       record,
       systemUsage,
@@ -65,41 +72,49 @@ function createBoostedEntry<Item extends SearchItem>(
   };
 }
 
+function createScopedSource<Item extends SearchItem>(
+  sourceIndex: SourceIndex<Item>,
+  rank: number,
+  context: RankingContext,
+): ScopedSource<Item> {
+  const { entryIndexesById } = sourceIndex;
+  const boostedEntries: BoostedEntry<Item>[] = [];
+  const boostedOrHidden = new Map<number, BoostedEntry<Item> | undefined>();
+  const addBoostedEntry = (id: string, record?: UsageRecord): void => {
+    const entryIndex = entryIndexesById.get(id);
+    if (entryIndex !== undefined && !boostedOrHidden.has(entryIndex)) {
+      const boosted = createBoostedEntry(
+        sourceIndex,
+        entryIndex,
+        record,
+        context,
+      );
+      boostedOrHidden.set(entryIndex, boosted);
+      boostedEntries.push(boosted);
+    }
+  };
+  context.hiddenIds.forEach(id => {
+    const entryIndex = entryIndexesById.get(id);
+    if (entryIndex !== undefined) {
+      boostedOrHidden.set(entryIndex, undefined);
+    }
+  });
+  context.usage.records.forEach(record => addBoostedEntry(record.id, record));
+  context.systemUsage.forEach((_, id) => addBoostedEntry(id));
+  context.pinnedIds.forEach(id => addBoostedEntry(id));
+  return { ...sourceIndex, rank, boostedEntries, boostedOrHidden };
+}
+
 export function createRankingScope<Item extends SearchItem>(
   sourceIndexes: readonly SourceIndex<Item>[],
   context: RankingContext,
 ): RankingScope<Item> {
-  const sources = sourceIndexes.map(
-    (sourceIndex, rank): ScopedSource<Item> => ({
-      ...sourceIndex,
-      rank,
-      boostedEntries: [],
-    }),
-  );
-  const boostedOrHidden = new Map<
-    Entry<Item>,
-    BoostedEntry<Item> | undefined
-  >();
-  for (const { entriesById, boostedEntries } of sources) {
-    const addBoostedEntry = (id: string, record?: UsageRecord): void => {
-      const entry = entriesById.get(id);
-      if (entry !== undefined && !boostedOrHidden.has(entry)) {
-        const boosted = createBoostedEntry(entry, record, context);
-        boostedOrHidden.set(entry, boosted);
-        boostedEntries.push(boosted);
-      }
-    };
-    context.hiddenIds.forEach(id => {
-      const entry = entriesById.get(id);
-      if (entry !== undefined) {
-        boostedOrHidden.set(entry, undefined);
-      }
-    });
-    context.usage.records.forEach(record => addBoostedEntry(record.id, record));
-    context.systemUsage.forEach((_, id) => addBoostedEntry(id));
-    context.pinnedIds.forEach(id => addBoostedEntry(id));
-  }
-  return { context: { ...context }, sources, boostedOrHidden };
+  return {
+    context: { ...context },
+    sources: sourceIndexes.map((sourceIndex, rank) =>
+      createScopedSource(sourceIndex, rank, context),
+    ),
+  };
 }
 
 export function isScopeCurrent(

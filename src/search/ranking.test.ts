@@ -21,9 +21,9 @@ describe('without usage', () => {
       ['Afternoon walk in the park today', 'A b c d e f'],
     ],
     [
-      'a substring before scattered initials',
+      'substrings and scattered initials by the same tie-breakers',
       'af',
-      ['Riverside cafe', 'A b c d e f'],
+      ['A b c d e f', 'Decaf', 'X a b c d e f', 'Riverside cafe'],
     ],
     ['the exact title first', 'ab', ['AB', 'A B']],
     ['consecutive initials first', 'ab', ['Extra Apple Box', 'A X B']],
@@ -47,6 +47,11 @@ describe('without usage', () => {
   test('orders equal titles by id', async () => {
     const items = ['b', 'a'].map(id => ({ id, title: 'Mail' }));
     expect(await rankItems(items, 'ma')).toEqual(['a', 'b']);
+  });
+
+  test('orders phone numbers and substrings by the shorter title', async () => {
+    const items = ['Room 15550', { title: 'Ada', phoneNumbers: ['555 0134'] }];
+    expect(await rankItems(items, '555', { limit: 1 })).toEqual(['Ada']);
   });
 
   test('breaks ties by source priority', async () => {
@@ -179,6 +184,31 @@ describe('Recent habits', () => {
       expect(first).toBe('Bob Li');
     },
   );
+
+  test('puts initials first, unless the query spells the top result', async () => {
+    const titles = ['Ben', 'Bob Li', 'Bella Ortiz'];
+    expect(await rankItems(titles, 'bo', { mode })).toEqual([
+      'Bella Ortiz',
+      'Bob Li',
+    ]);
+  });
+
+  test('keeps a top result on top while an inner word is typed', async () => {
+    const index = await createIndex({
+      contact: ['Jo Marshall'],
+      app: ['My Apps'],
+    });
+    expect(searchIds(index, 'ma', { mode })).toEqual([
+      'Jo Marshall',
+      'My Apps',
+    ]);
+  });
+
+  test('lets an exact match displace an unused top result', async () => {
+    const index = await createIndex({ contact: ['Tom Maps'], app: ['Maps'] });
+    expect(searchIds(index, 'map', { mode })[0]).toBe('Tom Maps');
+    expect(searchIds(index, 'maps', { mode })[0]).toBe('Maps');
+  });
 
   test('does not apply a habit to another word of the title', async () => {
     const usage = createUsage(

@@ -1,5 +1,9 @@
 import { findBoostedCandidates } from './boosted-ranking';
-import { compareCandidates, type Candidate } from './candidate';
+import {
+  compareCandidates,
+  mergeCandidates,
+  type Candidate,
+} from './candidate';
 import type { Query } from './query';
 import type { RankingScope } from './ranking-scope';
 import { createSearch } from './search';
@@ -19,17 +23,5 @@ export function rankCandidates<Item extends SearchItem>(
   const boosted = findBoostedCandidates(search, minScore).sort(
     compareCandidates,
   );
-
-  const merged: Candidate<Item>[] = [];
-  let boostedIndex = 0;
-  let unboostedIndex = 0;
-  while (boostedIndex < boosted.length && merged.length < limit) {
-    const takesBoosted =
-      unboostedIndex === unboosted.length ||
-      compareCandidates(boosted[boostedIndex], unboosted[unboostedIndex]) < 0;
-    merged.push(
-      takesBoosted ? boosted[boostedIndex++] : unboosted[unboostedIndex++],
-    );
-  }
-  return merged.concat(unboosted.slice(unboostedIndex)).slice(0, limit);
+  return mergeCandidates(boosted, unboosted, limit);
 }

@@ -1,8 +1,5 @@
-import type { Entry } from './entry';
+import { filterSource } from './filtering';
 import { createHighlights } from './highlights';
-import { createMatcherTiers } from './matchers/create-matchers';
-import type { Matcher } from './matchers/matcher';
-import { selectPostings } from './posting-selection';
 import { MAX_QUERY_LENGTH, parseQuery } from './query';
 import { rankCandidates } from './ranking';
 import {
@@ -18,18 +15,8 @@ import {
   compareItems,
   type SourceIndex,
 } from './source-index';
-import type {
-  MatchingOptions,
-  RankingContext,
-  SearchItem,
-  SearchResult,
-} from './types';
-
-const LITERAL_MATCHING: MatchingOptions = {
-  initials: true,
-  substring: true,
-  typos: false,
-};
+import { rankWithStableTop } from './stable-top';
+import type { RankingContext, SearchItem, SearchResult } from './types';
 
 /** Indexes items by source. Usage, pins and settings are arguments, so they rebuild nothing. */
 export class SearchIndex<Item extends SearchItem> {
@@ -63,10 +50,10 @@ export class SearchIndex<Item extends SearchItem> {
   }
 
   getItem(id: string): Item | undefined {
-    for (const { entriesById } of this.sourceIndexes.values()) {
-      const entry = entriesById.get(id);
-      if (entry !== undefined) {
-        return entry.item;
+    for (const { entries, entryIndexesById } of this.sourceIndexes.values()) {
+      const entryIndex = entryIndexesById.get(id);
+      if (entryIndex !== undefined) {
+        return entries[entryIndex].item;
       }
     }
     return undefined;
@@ -78,12 +65,13 @@ export class SearchIndex<Item extends SearchItem> {
     if (parsedQuery === undefined) {
       return [];
     }
-    return rankCandidates(parsedQuery, this.getScope(context), context).map(
-      ({ entry, match }) => ({
-        item: entry.item,
-        highlights: createHighlights(entry, match),
-      }),
-    );
+    const rank =
+      context.mode === 'recency' ? rankWithStableTop : rankCandidates;
+    const matches = rank(parsedQuery, this.getScope(context), context);
+    return matches.map(({ entry, match }) => ({
+      item: entry.item,
+      highlights: createHighlights(entry, match),
+    }));
   }
 
   /**
@@ -119,16 +107,9 @@ export class SearchIndex<Item extends SearchItem> {
       return [];
     }
     const parsedQuery = parseQuery(query);
-    const matchers =
-      parsedQuery &&
-      createMatcherTiers(parsedQuery, LITERAL_MATCHING, 'frequency').flat();
-    return this.getSourceIndexes(sources).flatMap(sourceIndex => {
-      const entries = [...sourceIndex.entriesById.values()];
-      const matches = matchers && findAllMatches(sourceIndex, matchers);
-      return (
-        matches ? entries.filter(entry => matches.has(entry)) : entries
-      ).map(entry => entry.item);
-    });
+    return this.getSourceIndexes(sources).flatMap(sourceIndex =>
+      filterSource(sourceIndex, parsedQuery),
+    );
   }
 
   private getSourceIndexes(sources: readonly string[]): SourceIndex<Item>[] {
@@ -142,20 +123,4 @@ export class SearchIndex<Item extends SearchItem> {
     }
     return this.scope;
   }
-}
-
-function findAllMatches(
-  { entries, postingLists }: SourceIndex<SearchItem>,
-  matchers: readonly Matcher[],
-): Set<Entry> {
-  const matches = new Set<Entry>();
-  for (const { condition, matchEntry } of matchers) {
-    selectPostings(postingLists, condition).forEach(entryIndex => {
-      const entry = entries[entryIndex];
-      if (!matches.has(entry) && matchEntry(entry) !== undefined) {
-        matches.add(entry);
-      }
-    });
-  }
-  return matches;
 }

@@ -14,7 +14,7 @@ export interface Search<Item extends SearchItem> {
   scope: RankingScope<Item>;
   context: RankingContext;
   tiers: readonly Matcher[][];
-  /** Bits of an entry's `characterMask` that every literal match has. A typo may lack one. */
+  /** Bits of an entry's character mask that every literal match has. A typo may lack one. */
   characterMask: number;
   /** By source rank. Both passes over a source need the same postings. */
   postingsByMatcher: readonly Map<Matcher, PostingList>[];
@@ -31,7 +31,7 @@ export function createSearch<Item extends SearchItem>(
     scope,
     context,
     postingsByMatcher: scope.sources.map(() => new Map()),
-    tiers: createMatcherTiers(query, context.matching, context.mode),
+    tiers: createMatcherTiers(query, context.matching),
     characterMask: createCharacterMask(
       phoneNumber ? getRequiredDigits(phoneNumber) : compactText,
     ),

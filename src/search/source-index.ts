@@ -1,13 +1,22 @@
-import { createEntry, type Entry } from './entry';
+import {
+  createEntry,
+  createEntryCharacterMask,
+  createEntryInitialsMask,
+  type Entry,
+} from './entry';
 import { buildPostingLists, type PostingLists } from './posting-lists';
 import { sortInSlices, type SlicedTask } from './sliced-task';
 import type { SearchItem } from './types';
 
 export interface SourceIndex<Item extends SearchItem> {
-  /** In the order that the source gave them. */
-  entriesById: ReadonlyMap<string, Entry<Item>>;
   /** In `compareItems` order, so that a posting list yields its best entries first. */
   entries: readonly Entry<Item>[];
+  /** In the order that the source gave the items. */
+  entryIndexesById: ReadonlyMap<string, number>;
+  /** Each entry's code units, by entry index. A scan rejects most entries without loading them. */
+  characterMasks: Int32Array;
+  /** Each entry's initials, by entry index. */
+  initialsMasks: Int32Array;
   postingLists: PostingLists;
 }
 
@@ -20,19 +29,36 @@ export function compareItems(a: SearchItem, b: SearchItem): number {
 export function* buildSourceIndex<Item extends SearchItem>(
   items: readonly Item[],
 ): SlicedTask<SourceIndex<Item>> {
-  const entriesById = new Map<string, Entry<Item>>();
+  const entryIndexesById = new Map<string, number>();
+  const uniqueItems: Item[] = [];
   for (const item of items) {
-    if (!entriesById.has(item.id)) {
-      entriesById.set(item.id, createEntry(item));
+    if (!entryIndexesById.has(item.id)) {
+      // Replaced below. This fixes the id's position in the map.
+      entryIndexesById.set(item.id, -1);
+      uniqueItems.push(item);
     }
     yield;
   }
-  const entries = yield* sortInSlices([...entriesById.values()], (a, b) =>
-    compareItems(a.item, b.item),
-  );
+
+  // Entries that are allocated in scan order cause fewer cache misses.
+  const sortedItems = yield* sortInSlices(uniqueItems, compareItems);
+  const entries: Entry<Item>[] = [];
+  const characterMasks = new Int32Array(sortedItems.length);
+  const initialsMasks = new Int32Array(sortedItems.length);
+  for (const item of sortedItems) {
+    const entry = createEntry(item);
+    const entryIndex = entries.length;
+    entries.push(entry);
+    entryIndexesById.set(item.id, entryIndex);
+    characterMasks[entryIndex] = createEntryCharacterMask(entry);
+    initialsMasks[entryIndex] = createEntryInitialsMask(entry);
+    yield;
+  }
   return {
-    entriesById,
     entries,
+    entryIndexesById,
+    characterMasks,
+    initialsMasks,
     postingLists: yield* buildPostingLists(entries),
   };
 }

@@ -2,8 +2,10 @@
 import {
   applyTypoPenalty,
   calculateTieRank,
+  mergeCandidates,
   type Candidate,
 } from './candidate';
+import { createCharacterMask } from './character-mask';
 import type { Entry } from './entry';
 import { createTitlePrefixKey } from './index-keys';
 import {
@@ -17,41 +19,69 @@ import { isExpired, type ScopedSource } from './ranking-scope';
 import { getPostings, type Search } from './search';
 import type { SearchItem } from './types';
 
+/** One pass over a source, whose matches all have the same score and tie rank. */
 interface Scan<Item extends SearchItem> {
-  search: Search<Item>;
   source: ScopedSource<Item>;
   matcher: Matcher;
-  candidates: Candidate<Item>[];
-  matchedEntries: Set<Entry<Item>>;
+  /** The tier's preceding matchers, whose scans may have stopped before an entry of theirs. */
+  precedingMatchers: readonly Matcher[];
+  isAtStart: boolean;
 }
 
-/** Adds matches in the order of `postings` until the limit is reached. */
-function scanPostings<Item extends SearchItem>(
-  { search, source, matcher, candidates, matchedEntries }: Scan<Item>,
-  postings: PostingList,
-  isAtStart: boolean,
-): void {
+function selectScanPostings<Item extends SearchItem>(
+  search: Search<Item>,
+  { source, matcher, isAtStart }: Scan<Item>,
+): PostingList {
+  const postings = getPostings(search, source, matcher);
+  if (!isAtStart) {
+    return postings;
+  }
+  const titlePostings = selectPostings(source.postingLists, {
+    keys: [createTitlePrefixKey(matcher.titlePrefix)],
+  });
+  return titlePostings.length < postings.length ? titlePostings : postings;
+}
+
+function isMatchedByAny(matchers: readonly Matcher[], entry: Entry): boolean {
+  return (
+    matchers.length > 0 &&
+    matchers.some(({ matchEntry }) => matchEntry(entry) !== undefined)
+  );
+}
+
+/** Returns the first `maxCount` matches that are not in `matchedEntries`, and adds them to it. */
+function runScan<Item extends SearchItem>(
+  search: Search<Item>,
+  scan: Scan<Item>,
+  maxCount: number,
+  matchedEntries: Set<Entry<Item>>,
+): Candidate<Item>[] {
+  const { source, matcher, precedingMatchers, isAtStart } = scan;
   const { characterMask } = search;
   const { firstLetter } = search.query;
-  const { boostedOrHidden } = search.scope;
-  const { now, limit } = search.context;
-  const { entries } = source;
-  const { kind, initialsMask, matchEntry } = matcher;
+  const { now } = search.context;
+  const { entries, characterMasks, initialsMasks, boostedOrHidden } = source;
+  const { kind, matchEntry } = matcher;
+  const initialsMask =
+    matcher.initialsMask | (isAtStart ? createCharacterMask(firstLetter) : 0);
   const score = applyTypoPenalty(kind, MATCH_WEIGHTS[kind]);
   const tieRank = calculateTieRank(kind, source.rank, isAtStart);
   const isTypo = kind === 'typo';
-  const end = candidates.length < limit ? postings.length : 0;
-  for (let index = 0; index < end; index++) {
-    const entry = entries[postings[index]];
+  const postings = selectScanPostings(search, scan);
+  const { length } = postings;
+  const candidates: Candidate<Item>[] = [];
+  for (let index = 0; index < length; index++) {
+    const entryIndex = postings[index];
+    const missingMask = characterMask & ~characterMasks[entryIndex];
     if (
-      (isAtStart && entry.firstLetter !== firstLetter) ||
-      initialsMask & ~entry.initialsMask
+      (isTypo ? missingMask & (missingMask - 1) : missingMask) ||
+      initialsMask & ~initialsMasks[entryIndex]
     ) {
       continue;
     }
-    const missingMask = characterMask & ~entry.characterMask;
+    const entry = entries[entryIndex];
     if (
-      (isTypo ? missingMask & (missingMask - 1) : missingMask) ||
+      (isAtStart && entry.firstLetter !== firstLetter) ||
       matchedEntries.has(entry)
     ) {
       continue;
@@ -60,34 +90,57 @@ function scanPostings<Item extends SearchItem>(
     if (
       match !== undefined &&
       (!isAtStart || isMatchAtStart(entry, match, firstLetter)) &&
-      !boostedOrHidden.has(entry) &&
-      !isExpired(entry.item, now)
+      !boostedOrHidden.has(entryIndex) &&
+      !isExpired(entry.item, now) &&
+      !isMatchedByAny(precedingMatchers, entry)
     ) {
       matchedEntries.add(entry);
-      candidates.push({ entry, match, score, tieRank });
-      if (candidates.length === limit) {
-        return;
+      candidates.push({ entry, kind, match, score, tieRank });
+      if (candidates.length === maxCount) {
+        break;
       }
     }
   }
+  return candidates;
 }
 
-/** Scans for matches at the start of a title, then for the others. */
-function scanSource<Item extends SearchItem>(scan: Scan<Item>): void {
-  const { search, source, matcher } = scan;
-  const postings = getPostings(search, source, matcher);
-  if (postings.length === 0) {
-    return;
+/** How many of the sorted `candidates` precede every match of `scan`. */
+function countBetterCandidates<Item extends SearchItem>(
+  candidates: readonly Candidate<Item>[],
+  { source, matcher: { kind }, isAtStart }: Scan<Item>,
+): number {
+  const tieRank = calculateTieRank(kind, source.rank, isAtStart);
+  let count = candidates.length;
+  while (count > 0 && candidates[count - 1].tieRank >= tieRank) {
+    count--;
   }
-  const titlePostings = selectPostings(source.postingLists, {
-    keys: [createTitlePrefixKey(matcher.titlePrefix)],
-  });
-  scanPostings(
-    scan,
-    titlePostings.length < postings.length ? titlePostings : postings,
-    true,
-  );
-  scanPostings(scan, postings, false);
+  return count;
+}
+
+/** The best `limit` matches of one tier in one source. They all have the same score. */
+function scanTier<Item extends SearchItem>(
+  search: Search<Item>,
+  source: ScopedSource<Item>,
+  tier: readonly Matcher[],
+  limit: number,
+  matchedEntries: Set<Entry<Item>>,
+): Candidate<Item>[] {
+  let candidates: Candidate<Item>[] = [];
+  for (const matcher of tier) {
+    if (getPostings(search, source, matcher).length === 0) {
+      continue;
+    }
+    const precedingMatchers = tier.slice(0, tier.indexOf(matcher));
+    for (const isAtStart of [true, false]) {
+      const scan = { source, matcher, precedingMatchers, isAtStart };
+      const maxCount = limit - countBetterCandidates(candidates, scan);
+      if (maxCount > 0) {
+        const matches = runScan(search, scan, maxCount, matchedEntries);
+        candidates = mergeCandidates(candidates, matches, limit);
+      }
+    }
+  }
+  return candidates;
 }
 
 /**
@@ -99,14 +152,13 @@ export function findUnboostedCandidates<Item extends SearchItem>(
 ): Candidate<Item>[] {
   const candidates: Candidate<Item>[] = [];
   const matchedEntries = new Set<Entry<Item>>();
-  for (const matchers of search.tiers) {
+  for (const tier of search.tiers) {
     for (const source of search.scope.sources) {
-      for (const matcher of matchers) {
-        if (candidates.length >= search.context.limit) {
-          return candidates;
-        }
-        scanSource({ search, source, matcher, candidates, matchedEntries });
+      const limit = search.context.limit - candidates.length;
+      if (limit <= 0) {
+        return candidates;
       }
+      candidates.push(...scanTier(search, source, tier, limit, matchedEntries));
     }
   }
   return candidates;

@@ -1,7 +1,7 @@
 import type { QueryCount, UsageRecord } from '../model/usage';
 
 const MAX_RECORD_COUNT = 1000;
-const MAX_QUERY_ROW_COUNT = 16;
+const MAX_QUERY_ROW_COUNT = 64;
 const MAX_RECENT_LAUNCH_COUNT = 8;
 /** In UTF-16 code units of JSON, each of which takes at most three bytes of UTF-8. */
 const MAX_USAGE_LENGTH = 250_000;

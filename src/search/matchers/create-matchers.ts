@@ -1,4 +1,3 @@
-import type { RankingMode } from '../../model/usage';
 import type { Query } from '../query';
 import type { MatchingOptions } from '../types';
 import { createExactMatcher } from './exact-matcher';
@@ -11,39 +10,32 @@ import type { Matcher } from './matcher';
 import { createPhoneNumberMatcher } from './phone-number-matcher';
 import { createPrefixMatcher } from './prefix-matcher';
 import { createSubstringMatcher } from './substring-matcher';
-import { createTitlePrefixMatcher } from './title-prefix-matcher';
-import { allowsTypo, createTypoMatcher } from './typo-matcher';
+import { createTypoMatchers } from './typo-matcher';
 
 /**
- * The matchers in tiers, best first. An entry's match is that of the first matcher that
- * accepts it. Within a tier, source priority decides before the matchers' order does.
+ * The matchers in tiers of equal weight, best first. An entry's match is that of the first
+ * matcher that accepts it.
  */
 export function createMatcherTiers(
   query: Query,
   options: MatchingOptions,
-  mode: RankingMode,
 ): Matcher[][] {
-  const mayBeInitials = options.initials && query.text === query.compactText;
-  const maySkipWords = mayBeInitials && query.text.length > 1;
+  const initials = options.initials ? query.initials : '';
   const tiers = [
     [createExactMatcher(query)],
     [
-      // Keeps another title's initials from displacing a title while it is typed.
-      mode === 'recency' &&
-        query.compactText !== '' &&
-        createTitlePrefixMatcher(query),
-      mayBeInitials && createConsecutiveInitialsMatcher(query),
-      maySkipWords && createSkippingInitialsMatcher(query),
+      initials.length > 0 && createConsecutiveInitialsMatcher(initials),
+      initials.length > 1 && createSkippingInitialsMatcher(initials),
     ],
     // A single letter that starts a word is an initial already.
-    [(!mayBeInitials || maySkipWords) && createPrefixMatcher(query)],
+    [initials.length !== 1 && createPrefixMatcher(query)],
     [
       options.substring && createSubstringMatcher(query),
       query.phoneNumber !== undefined &&
         createPhoneNumberMatcher(query.phoneNumber),
-      maySkipWords && createScatteredInitialsMatcher(query),
+      initials.length > 1 && createScatteredInitialsMatcher(initials),
     ],
-    [options.typos && allowsTypo(query) && createTypoMatcher(query)],
+    options.typos ? createTypoMatchers(query) : [],
   ];
   return tiers.map(tier => tier.filter(matcher => matcher !== false));
 }

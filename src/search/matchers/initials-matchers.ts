@@ -1,7 +1,6 @@
 import { createCharacterMask } from '../character-mask';
-import { isLongField, type Words } from '../field';
+import { isLongField, listUnsplitStarts, type Field } from '../field';
 import { listInitialsKeys, listScatteredInitialsKeys } from '../index-keys';
-import type { Query } from '../query';
 import type { TextRange } from '../types';
 import {
   matchFields,
@@ -10,38 +9,51 @@ import {
   type MatchKind,
 } from './matcher';
 
-function findConsecutiveInitials(
-  words: Words,
-  initials: string,
-): TextRange[] | undefined {
-  const firstWordIndex = words.initials.indexOf(initials);
-  if (firstWordIndex < 0) {
-    return undefined;
-  }
+function listInitialRanges(
+  starts: readonly number[],
+  firstWordIndex: number,
+  wordCount: number,
+): TextRange[] {
   const ranges: TextRange[] = [];
-  for (let index = 0; index < initials.length; index++) {
-    const start = words.starts[firstWordIndex + index];
+  for (let index = 0; index < wordCount; index++) {
+    const start = starts[firstWordIndex + index];
     ranges.push({ start, end: start + 1 });
   }
   return ranges;
 }
 
-/** Finds `initials` in order, with any words between them. */
-function findSkippingInitials(
-  words: Words,
+function findConsecutiveInitials(
+  field: Field,
   initials: string,
 ): TextRange[] | undefined {
-  if (initials.length > words.initials.length) {
+  const wordIndex = field.initials.indexOf(initials);
+  if (wordIndex >= 0) {
+    return listInitialRanges(field.starts, wordIndex, initials.length);
+  }
+  const unsplitWordIndex = field.unsplitInitials?.indexOf(initials) ?? -1;
+  if (unsplitWordIndex >= 0) {
+    const starts = listUnsplitStarts(field, field.starts);
+    return listInitialRanges(starts, unsplitWordIndex, initials.length);
+  }
+  return undefined;
+}
+
+/** Finds `initials` in order, with any words between them. */
+function findSkippingInitials(
+  field: Field,
+  initials: string,
+): TextRange[] | undefined {
+  if (initials.length > field.initials.length) {
     return undefined;
   }
   const ranges: TextRange[] = [];
   let wordIndex = -1;
   for (let index = 0; index < initials.length; index++) {
-    wordIndex = words.initials.indexOf(initials[index], wordIndex + 1);
+    wordIndex = field.initials.indexOf(initials[index], wordIndex + 1);
     if (wordIndex < 0) {
       return undefined;
     }
-    const start = words.starts[wordIndex];
+    const start = field.starts[wordIndex];
     ranges.push({ start, end: start + 1 });
   }
   return ranges;
@@ -49,7 +61,7 @@ function findSkippingInitials(
 
 function createInitialsMatcher(
   kind: MatchKind,
-  { text, firstLetter }: Query,
+  initials: string,
   matchField: FieldMatcher,
 ): Matcher {
   return {
@@ -57,36 +69,31 @@ function createInitialsMatcher(
     condition: {
       keys:
         kind === 'scatteredInitials'
-          ? listScatteredInitialsKeys(text)
-          : listInitialsKeys(text),
+          ? listScatteredInitialsKeys(initials)
+          : listInitialsKeys(initials),
     },
-    titlePrefix: firstLetter,
-    initialsMask: createCharacterMask(text),
+    titlePrefix: initials[0],
+    initialsMask: createCharacterMask(initials),
     matchEntry: entry => matchFields(entry, matchField),
   };
 }
 
-export function createConsecutiveInitialsMatcher(query: Query): Matcher {
-  const { text } = query;
-  return createInitialsMatcher(
-    'consecutiveInitials',
-    query,
-    field =>
-      findConsecutiveInitials(field, text) ??
-      (field.unsplitWords && findConsecutiveInitials(field.unsplitWords, text)),
+export function createConsecutiveInitialsMatcher(initials: string): Matcher {
+  return createInitialsMatcher('consecutiveInitials', initials, field =>
+    findConsecutiveInitials(field, initials),
   );
 }
 
 /** Matches initials that skip words of a short field. */
-export function createSkippingInitialsMatcher(query: Query): Matcher {
-  return createInitialsMatcher('skippingInitials', query, field =>
-    isLongField(field) ? undefined : findSkippingInitials(field, query.text),
+export function createSkippingInitialsMatcher(initials: string): Matcher {
+  return createInitialsMatcher('skippingInitials', initials, field =>
+    isLongField(field) ? undefined : findSkippingInitials(field, initials),
   );
 }
 
 /** Matches initials that skip words of a long field. */
-export function createScatteredInitialsMatcher(query: Query): Matcher {
-  return createInitialsMatcher('scatteredInitials', query, field =>
-    isLongField(field) ? findSkippingInitials(field, query.text) : undefined,
+export function createScatteredInitialsMatcher(initials: string): Matcher {
+  return createInitialsMatcher('scatteredInitials', initials, field =>
+    isLongField(field) ? findSkippingInitials(field, initials) : undefined,
   );
 }

@@ -5,7 +5,6 @@ import type { TextRange } from '../types';
 
 export const MATCH_WEIGHTS = {
   exact: 3,
-  titlePrefix: 3,
   consecutiveInitials: 3,
   skippingInitials: 3,
   prefix: 2,
@@ -31,7 +30,7 @@ export interface Matcher {
   condition: KeyCondition;
   /** Every match at the start of a title starts the title's `compactText` with this. */
   titlePrefix: string;
-  /** Every match has these bits in its `initialsMask`. */
+  /** Every match has these bits in its initials mask. */
   initialsMask: number;
   matchEntry: (entry: Entry) => Match | undefined;
 }

@@ -1,7 +1,7 @@
 import type { FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
 import type { Entry } from '../entry';
-import type { Field } from '../field';
+import { toTextRange, type Field } from '../field';
 import { listWordPrefixKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
 import type { KeyCondition } from '../posting-selection';
@@ -44,6 +44,28 @@ function findWordPrefix(
   return undefined;
 }
 
+/** Finds `prefix` at the start of a word whose inner punctuation it omits, as "k9" in "K-9". */
+function findJoinedWordPrefix(
+  field: Field,
+  prefix: string,
+  claimedRanges: readonly TextRange[],
+): TextRange | undefined {
+  const { text, compactText, starts } = field;
+  let compactStart = prefix.length > 1 ? compactText.indexOf(prefix) : -1;
+  while (compactStart >= 0) {
+    const range = toTextRange(field, compactStart, prefix.length);
+    if (
+      starts.includes(range.start) &&
+      !text.slice(range.start, range.end).includes(' ') &&
+      !isClaimed(claimedRanges, range.start)
+    ) {
+      return range;
+    }
+    compactStart = compactText.indexOf(prefix, compactStart + 1);
+  }
+  return undefined;
+}
+
 /** Longest first, so that in "b bella" the "b" does not claim "Bella". */
 export function sortPrefixes(tokens: readonly FoldedText[]): string[] {
   return tokens.map(token => token.text).sort((a, b) => b.length - a.length);
@@ -56,7 +78,10 @@ export function findWordPrefixes(
 ): TextRange[] | undefined {
   const ranges: TextRange[] = [];
   for (let index = 0; index < sortedPrefixes.length; index++) {
-    const range = findWordPrefix(field, sortedPrefixes[index], ranges);
+    const prefix = sortedPrefixes[index];
+    const range =
+      findWordPrefix(field, prefix, ranges) ??
+      findJoinedWordPrefix(field, prefix, ranges);
     if (range === undefined) {
       return undefined;
     }

@@ -1,13 +1,8 @@
 import { CharacterType, type FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
-import type { Field } from '../field';
-import {
-  listInitialsKeys,
-  listTypoKeys,
-  MIN_TYPO_KEY_TEXT_LENGTH,
-} from '../index-keys';
+import { toCompactOffset, toTextRange, type Field } from '../field';
+import { listTypoKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
-import type { KeyCondition } from '../posting-selection';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import { matchFields, type FieldMatcher, type Matcher } from './matcher';
@@ -20,12 +15,19 @@ import {
 } from './prefix-matcher';
 
 const MIN_QUERY_LETTER_COUNT = 4;
+/** For a token that is mistyped on its own, so that the tokens may be in any order. */
 const MIN_TOKEN_LETTER_COUNT = 3;
+/** For each token of a query that is mistyped as a whole. One letter matches any word. */
+const MIN_PHRASE_TOKEN_LETTER_COUNT = 2;
+/** A shorter text must keep its first letter, or it would match almost any word. */
+const MIN_FIRST_LETTER_TYPO_LENGTH = 4;
+/** A shorter text must not span a space, or "note" would match "No Time". */
+const MIN_MULTI_WORD_TYPO_LENGTH = 5;
 /** A query with more tokens is a paste, and each token adds a pass. */
 const MAX_TOKEN_COUNT = 8;
 
-/** One way to read the query: a token with a typo, and the others as typed. */
-interface Reading {
+/** One way to parse the query: a text with a typo, and the other tokens as typed. */
+interface Interpretation {
   mistyped: string;
   literalTokens: readonly FoldedText[];
 }
@@ -39,16 +41,42 @@ function countLetters({ types }: FoldedText): number {
     ).length;
 }
 
-export function allowsTypo(query: Query): boolean {
+function allowsTypo(query: Query): boolean {
   return (
     countLetters(query) >= MIN_QUERY_LETTER_COUNT &&
     query.tokens.length <= MAX_TOKEN_COUNT
   );
 }
 
-/** A short token must keep its first letter, or it would match almost any word. */
-function allowsFirstLetterTypo(typed: string): boolean {
-  return typed.length >= MIN_TYPO_KEY_TEXT_LENGTH;
+/** Drops each separator between two letters or digits. Any other counts as the typo. */
+function joinToken({ text, types }: FoldedText): string {
+  const isSeparator = (index: number): boolean =>
+    (types[index] ?? CharacterType.separator) === CharacterType.separator;
+  return text
+    .split('')
+    .filter(
+      (_, index) =>
+        !isSeparator(index) || isSeparator(index - 1) || isSeparator(index + 1),
+    )
+    .join('');
+}
+
+function listInterpretations(tokens: readonly FoldedText[]): Interpretation[] {
+  const interpretations = tokens
+    .filter(token => countLetters(token) >= MIN_TOKEN_LETTER_COUNT)
+    .map(token => ({
+      mistyped: joinToken(token),
+      literalTokens: tokens.filter(other => other !== token),
+    }));
+  const isPhrase =
+    tokens.length > 1 &&
+    tokens.every(token => countLetters(token) >= MIN_PHRASE_TOKEN_LETTER_COUNT);
+  return isPhrase
+    ? [
+        ...interpretations,
+        { mistyped: tokens.map(joinToken).join(''), literalTokens: [] },
+      ]
+    : interpretations;
 }
 
 /** The length of the text at `start` that is at most one edit from `typed`, or 0. */
@@ -75,81 +103,84 @@ function measureNearPrefix(text: string, start: number, typed: string): number {
   return text.startsWith(typed.slice(index), offset + 1) ? length + 1 : 0;
 }
 
+/** The part of `compactText` that `typed` may cover when it starts at `start` of `text`. */
+function sliceTypoTarget(field: Field, start: number, typed: string): string {
+  const spaceOffset =
+    typed.length < MIN_MULTI_WORD_TYPO_LENGTH
+      ? field.text.indexOf(' ', start)
+      : -1;
+  return spaceOffset < 0
+    ? field.compactText
+    : field.compactText.slice(0, toCompactOffset(field, spaceOffset));
+}
+
+/** Finds `typed` with one edit at the start of a word, ignoring the field's separators. */
 function findNearPrefix(
-  { text, starts }: Field,
+  field: Field,
   typed: string,
   claimedRanges: readonly TextRange[],
 ): TextRange | undefined {
+  const { text, types, starts, initials } = field;
+  const { separator } = CharacterType;
   const first = typed[0];
   const second = typed[1];
-  const mayChangeFirst = allowsFirstLetterTypo(typed);
+  const mayChangeFirst = typed.length >= MIN_FIRST_LETTER_TYPO_LENGTH;
   for (let index = 0; index < starts.length; index++) {
     const start = starts[index];
-    const initial = text[start];
-    const next = text[start + 1];
+    const initial = initials[index];
+    const next =
+      types[start + 1] === separator ? initials[index + 1] : text[start + 1];
     // One edit leaves one of the first two code units among the first two.
     if (
       initial === first ||
       (mayChangeFirst &&
         (initial === second || next === first || next === second))
     ) {
-      const length = measureNearPrefix(text, start, typed);
+      const compactStart = toCompactOffset(field, start);
+      const target = sliceTypoTarget(field, start, typed);
+      const length = measureNearPrefix(target, compactStart, typed);
       if (length > 0 && !isClaimed(claimedRanges, start)) {
-        return { start, end: start + length };
+        return toTextRange(field, compactStart, length);
       }
     }
   }
   return undefined;
 }
 
-function createReadingMatcher({
-  mistyped,
-  literalTokens,
-}: Reading): FieldMatcher {
+function createTypoMatcher(
+  { mistyped, literalTokens }: Interpretation,
+  firstLetter: string,
+): Matcher {
   const prefixes = sortPrefixes(literalTokens);
-  return field => {
+  const matchField: FieldMatcher = field => {
     const ranges = findWordPrefixes(field, prefixes);
     const typoRange = ranges && findNearPrefix(field, mistyped, ranges);
     return ranges && typoRange && sortRanges(ranges.concat(typoRange));
   };
-}
-
-function createReadingCondition({
-  mistyped,
-  literalTokens,
-}: Reading): KeyCondition {
-  const typoCondition = allowsFirstLetterTypo(mistyped)
-    ? { anyOf: listTypoKeys(mistyped).map(key => ({ keys: [key] })) }
-    : { keys: listInitialsKeys(mistyped[0]) };
-  return {
-    allOf: [typoCondition, ...literalTokens.map(createPrefixCondition)],
-  };
-}
-
-/** Matches word prefixes with one substitution, omission, insertion or transposition. */
-export function createTypoMatcher({ tokens, firstLetter }: Query): Matcher {
-  const readings = tokens
-    .filter(token => countLetters(token) >= MIN_TOKEN_LETTER_COUNT)
-    .map(token => ({
-      mistyped: token.text,
-      literalTokens: tokens.filter(other => other !== token),
-    }));
-  const readingMatchers = readings.map(createReadingMatcher);
-  const matchField: FieldMatcher = field => {
-    let ranges: TextRange[] | undefined;
-    for (let index = 0; !ranges && index < readingMatchers.length; index++) {
-      ranges = readingMatchers[index](field);
-    }
-    return ranges;
-  };
-  const requiredInitials = tokens
-    .filter(token => !allowsFirstLetterTypo(token.text))
-    .map(token => removeSeparators(token).charAt(0));
+  const firstEditIndex = mistyped.length < MIN_FIRST_LETTER_TYPO_LENGTH ? 1 : 0;
+  const typoKeys = listTypoKeys(mistyped, firstEditIndex);
+  const initials = literalTokens.map(token =>
+    removeSeparators(token).charAt(0),
+  );
   return {
     kind: 'typo',
-    condition: { anyOf: readings.map(createReadingCondition) },
+    condition: {
+      allOf: [
+        { anyKey: typoKeys },
+        ...literalTokens.map(createPrefixCondition),
+      ],
+    },
     titlePrefix: firstLetter,
-    initialsMask: createCharacterMask(requiredInitials.join('')),
+    initialsMask: createCharacterMask(initials.join('')),
     matchEntry: entry => matchFields(entry, matchField),
   };
+}
+
+/** Match word prefixes with one substitution, omission, insertion or transposition. */
+export function createTypoMatchers(query: Query): Matcher[] {
+  return allowsTypo(query)
+    ? listInterpretations(query.tokens).map(interpretation =>
+        createTypoMatcher(interpretation, query.firstLetter),
+      )
+    : [];
 }
