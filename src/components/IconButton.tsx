@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import React from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { Touchable } from './Touchable';
@@ -10,32 +10,44 @@ const ICON_COLORS = {
   tonal: 'primary',
 } as const;
 
-interface IconButtonProps {
+interface ButtonIconProps {
   icon: LucideIcon;
-  label: string;
   variant?: keyof typeof ICON_COLORS;
+}
+
+/** Memoized, because a result's buttons get new handlers on each keystroke. */
+const ButtonIcon = memo(function ButtonIconContent({
+  icon: Icon,
+  variant = 'plain',
+}: ButtonIconProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const isTonal = variant === 'tonal';
+  return (
+    <View
+      className={`h-10 w-10 items-center justify-center rounded-pill ${isTonal ? 'bg-primary-tonal' : 'bg-transparent'}`}
+    >
+      <Icon size={isTonal ? 19 : 22} color={colors[ICON_COLORS[variant]]} />
+    </View>
+  );
+});
+
+interface IconButtonProps extends ButtonIconProps {
+  label: string;
   onPress: () => void;
 }
 
 export function IconButton({
-  icon: Icon,
   label,
-  variant = 'plain',
   onPress,
+  ...iconProps
 }: IconButtonProps): React.JSX.Element {
-  const { colors } = useTheme();
-  const isTonal = variant === 'tonal';
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       className="h-12 w-12 items-center justify-center rounded-pill"
     >
-      <View
-        className={`h-10 w-10 items-center justify-center rounded-pill ${isTonal ? 'bg-primary-tonal' : 'bg-transparent'}`}
-      >
-        <Icon size={isTonal ? 19 : 22} color={colors[ICON_COLORS[variant]]} />
-      </View>
+      <ButtonIcon {...iconProps} />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { memo, useState } from 'react';
 import { Image, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Icon } from '../model/icon';
@@ -53,7 +53,7 @@ interface ShortcutIconProps {
   size?: number;
 }
 
-export function ShortcutIcon({
+export const ShortcutIcon = memo(function ShortcutIconContent({
   icon,
   size = ICON_SIZE,
 }: ShortcutIconProps): React.JSX.Element {
@@ -92,4 +92,4 @@ export function ShortcutIcon({
       style={{ width: size, height: size, borderRadius }}
     />
   );
-}
+});

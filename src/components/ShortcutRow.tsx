@@ -5,11 +5,7 @@ import type { GlyphName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
 import { GLYPHS } from './glyphs';
 import { IconButton } from './IconButton';
-import {
-  type Highlights,
-  type ShortcutAppearance,
-  ShortcutSummary,
-} from './ShortcutSummary';
+import { ShortcutSummary, type ShortcutSummaryProps } from './ShortcutSummary';
 import { Touchable } from './Touchable';
 import { useIsNarrow } from './useIsNarrow';
 
@@ -19,9 +15,7 @@ export interface RowButton {
   onPress: () => void;
 }
 
-interface ShortcutRowProps {
-  shortcut: ShortcutAppearance;
-  highlights?: Highlights;
+interface ShortcutRowProps extends ShortcutSummaryProps {
   /** Tints the row that Enter opens. */
   isEnterTarget?: boolean;
   buttons?: readonly RowButton[];
@@ -32,13 +26,12 @@ interface ShortcutRowProps {
 }
 
 export function ShortcutRow({
-  shortcut,
-  highlights,
   isEnterTarget = false,
   buttons = [],
   trailing,
   onPress,
   onLongPress,
+  ...summaryProps
 }: ShortcutRowProps): React.JSX.Element {
   const { colors, showActionButtons } = useTheme();
   const maxButtonCount = useIsNarrow() ? 2 : 3;
@@ -57,7 +50,7 @@ export function ShortcutRow({
         onLongPress={onLongPress}
         className={`min-h-row flex-1 flex-row items-center gap-3 py-1.5 pl-3.5 ${hasButtons ? 'pr-1' : 'pr-3.5'}`}
       >
-        <ShortcutSummary shortcut={shortcut} highlights={highlights} />
+        <ShortcutSummary {...summaryProps} />
         {trailing}
         {isEnterTarget && !hasButtons && (
           <CornerDownLeft size={18} color={colors.primary} />

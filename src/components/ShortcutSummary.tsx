@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { Text, View } from 'react-native';
 import { t } from '../i18n';
 import type { Shortcut } from '../model/shortcut';
@@ -28,45 +28,77 @@ function renderTitle(title: string, highlights: Highlights): React.ReactNode[] {
   return [...parts, title.slice(offset)];
 }
 
-interface ShortcutSummaryProps {
+interface DetailLineProps extends Pick<
+  Shortcut,
+  'source' | 'tag' | 'subtitle'
+> {
+  subtitleLineCount?: number;
+  /** Leaves out a tag that would only repeat the heading above the row. */
+  isSourceKnown?: boolean;
+}
+
+const DetailLine = memo(function DetailLineContent({
+  source,
+  tag,
+  subtitle,
+  subtitleLineCount = 1,
+  isSourceKnown = false,
+}: DetailLineProps): React.JSX.Element {
+  const { showSourceTags } = useTheme();
+  const isTagShown = showSourceTags && (tag !== undefined || !isSourceKnown);
+  return (
+    <View className="flex-row items-center gap-1.5 overflow-hidden">
+      {isTagShown && (
+        <AppText
+          variant="tag"
+          color="muted"
+          numberOfLines={1}
+          className="rounded-tag bg-control px-1.5"
+        >
+          {tag ?? t(`common.sourceTags.${source}`)}
+        </AppText>
+      )}
+      {subtitle !== undefined && (
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={subtitleLineCount}
+          className="flex-1"
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+export interface ShortcutSummaryProps extends Pick<
+  DetailLineProps,
+  'subtitleLineCount' | 'isSourceKnown'
+> {
   shortcut: ShortcutAppearance;
   highlights?: Highlights;
-  subtitleLineCount?: number;
 }
 
 /** A shortcut's icon, title, source tag and subtitle, for a row to lay out. */
 export function ShortcutSummary({
-  shortcut,
+  shortcut: { icon, title, source, tag, subtitle },
   highlights = [],
-  subtitleLineCount = 1,
+  ...detailOptions
 }: ShortcutSummaryProps): React.JSX.Element {
-  const { showSourceTags } = useTheme();
   return (
     <>
-      <ShortcutIcon icon={shortcut.icon} />
+      <ShortcutIcon icon={icon} />
       <View className="flex-1">
         <AppText testID="shortcut-title" variant="title" numberOfLines={1}>
-          {renderTitle(shortcut.title, highlights)}
+          {renderTitle(title, highlights)}
         </AppText>
-        <View className="flex-row items-center gap-1.5 overflow-hidden">
-          {showSourceTags && (
-            <View className="max-w-full rounded-tag bg-control px-1.5">
-              <AppText variant="tag" color="muted" numberOfLines={1}>
-                {shortcut.tag ?? t(`common.sourceTags.${shortcut.source}`)}
-              </AppText>
-            </View>
-          )}
-          {shortcut.subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              color="muted"
-              numberOfLines={subtitleLineCount}
-              className="flex-1"
-            >
-              {shortcut.subtitle}
-            </AppText>
-          )}
-        </View>
+        <DetailLine
+          source={source}
+          tag={tag}
+          subtitle={subtitle}
+          {...detailOptions}
+        />
       </View>
     </>
   );

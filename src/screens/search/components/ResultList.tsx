@@ -1,9 +1,33 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, { useEffect, useRef } from 'react';
+import React, { useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { ShortcutRow } from '../../../components/ShortcutRow';
 import type { ResultRow } from '../result-row';
+import { Layer } from './Layer';
+
+const SCREENFUL_ROW_COUNT = 12;
+
+/** The first layout takes one pass, instead of one for each two rows. */
+const LIST_OVERRIDES = { initialDrawBatchSize: SCREENFUL_ROW_COUNT };
+
+const BLANK_ROW: ResultRow = {
+  shortcut: {
+    source: 'contact',
+    title: ' ',
+    subtitle: ' ',
+    tag: ' ',
+    icon: { type: 'avatar', name: 'A' },
+  },
+  buttons: [
+    { label: '', glyph: 'phone', onPress() {} },
+    { label: '', glyph: 'message-square', onPress() {} },
+  ],
+  onPress() {},
+};
+
+/** Mounting a screenful of rows takes twice as long as filling them, so hidden ones wait. */
+const BLANK_ROWS = Array<ResultRow>(SCREENFUL_ROW_COUNT).fill(BLANK_ROW);
 
 interface ResultListProps {
   query: string;
@@ -19,33 +43,41 @@ export function ResultList({
 }: ResultListProps): React.JSX.Element {
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (listRef.current?.getAbsoluteLastScrollOffset()) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [query]);
+  // Deferred, so that the screen's first paint does not wait for them.
+  const blankRows = useDeferredValue(BLANK_ROWS, []);
+  const hasRows = rows.length > 0;
   const [topIndex, bottomIndex] = isReversed
     ? [rows.length - 1, 0]
     : [0, rows.length - 1];
 
   return (
-    <View className="mx-3 flex-1 overflow-hidden rounded-card">
-      <FlashList
-        ref={listRef}
-        data={rows}
-        inverted={isReversed}
-        // Rows are keyed by rank, so a keystroke updates views and mounts none.
-        keyExtractor={(_row, index) => String(index)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={64}
-        keyboardShouldPersistTaps="always"
-        showsVerticalScrollIndicator={false}
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === topIndex}
-            isLast={index === bottomIndex}
-          >
-            <ShortcutRow {...item} isEnterTarget={index === 0} />
-          </CardSegment>
-        )}
-      />
-    </View>
+    <Layer isShown={hasRows}>
+      <View className="mx-3 flex-1 overflow-hidden rounded-card">
+        <FlashList
+          ref={listRef}
+          data={hasRows ? rows : blankRows}
+          inverted={isReversed}
+          // Rows are keyed by rank, so a keystroke updates views and mounts none.
+          keyExtractor={(_row, index) => String(index)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          drawDistance={64}
+          overrideProps={LIST_OVERRIDES}
+          keyboardShouldPersistTaps="always"
+          showsVerticalScrollIndicator={false}
+          renderItem={({ item, index }) => (
+            <CardSegment
+              isFirst={index === topIndex}
+              isLast={index === bottomIndex}
+            >
+              <ShortcutRow {...item} isEnterTarget={hasRows && index === 0} />
+            </CardSegment>
+          )}
+        />
+      </View>
+    </Layer>
   );
 }

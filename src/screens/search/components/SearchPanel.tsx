@@ -1,5 +1,5 @@
 import React, { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { SearchProvider } from '../../../app-search/provider';
 import { parseScope } from '../../../app-search/query-scope';
 import { SearchField } from '../../../components/SearchField';
@@ -14,6 +14,7 @@ import { useQueryText } from '../hooks/useQueryText';
 import { useResultRows } from '../hooks/useResultRows';
 import { useSubmit } from '../hooks/useSubmit';
 import { AppRow } from './AppRow';
+import { Layer } from './Layer';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { ShortcutSheet } from './ShortcutSheet';
@@ -22,8 +23,6 @@ import { SuggestionRow } from './SuggestionRow';
 
 /** Below this height, in dp, the names in the app row would cost a result. */
 const COMPACT_MAX_HEIGHT = 420;
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
 interface SearchPanelProps {
   isOverlay: boolean;
@@ -97,28 +96,12 @@ export function SearchPanel({
 
   const hasQuery = text.trim() !== '';
   const scope = parseScope(text, providers);
-
-  function renderContent(): React.JSX.Element {
-    if (!hasQuery) {
-      return (
-        <StartView
-          isOverlay={isOverlay}
-          isReversed={isReversed}
-          createRow={shortcut => createRow(shortcut, '')}
-        />
-      );
-    }
-    const rows = listRows(text);
-    return rows.length > 0 ? (
-      <ResultList query={text} rows={rows} isReversed={isReversed} />
-    ) : (
-      <NoResults isReversed={isReversed} />
-    );
-  }
+  const rows = hasQuery ? listRows(text) : [];
+  const directionClass = isReversed ? 'flex-col-reverse' : 'flex-col';
 
   return (
     <View
-      className={`flex-1 gap-3 py-2 ${isReversed ? 'flex-col-reverse' : 'flex-col'}`}
+      className={`flex-1 gap-3 py-2 ${directionClass}`}
       onLayout={event =>
         setIsCompact(event.nativeEvent.layout.height < COMPACT_MAX_HEIGHT)
       }
@@ -138,26 +121,37 @@ export function SearchPanel({
           onSubmitEditing={event => submitText(event.nativeEvent.text)}
         />
       </View>
-      {hasQuery && (
-        <SuggestionRow
-          query={scope?.query ?? text.trim()}
-          scopedProvider={scope?.provider}
-          isEdited={isEdited}
-          isInputBelow={isReversed}
-          runLaunch={runLaunch}
-          onFill={handleFill}
-        />
-      )}
-      <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
-        {renderContent()}
-        {/* Hidden rather than unmounted, so that the first keystroke does not build it. */}
-        <View style={!hasQuery && styles.hidden}>
-          <AppRow
-            key={launchCount}
-            isCompact={isCompact}
-            onSelect={handleSelectProvider}
+      <View className="flex-1">
+        <Layer isShown={hasQuery} className={`gap-3 ${directionClass}`}>
+          <SuggestionRow
+            query={scope?.query ?? text.trim()}
+            scopedProvider={scope?.provider}
+            isEdited={isEdited}
+            isInputBelow={isReversed}
+            runLaunch={runLaunch}
+            onFill={handleFill}
           />
-        </View>
+          <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
+            <View className="flex-1">
+              <ResultList query={text} rows={rows} isReversed={isReversed} />
+              {hasQuery && rows.length === 0 && (
+                <NoResults isReversed={isReversed} />
+              )}
+            </View>
+            <AppRow
+              key={launchCount}
+              isCompact={isCompact}
+              onSelect={handleSelectProvider}
+            />
+          </View>
+        </Layer>
+        {!hasQuery && (
+          <StartView
+            isOverlay={isOverlay}
+            isReversed={isReversed}
+            createRow={shortcut => createRow(shortcut, '')}
+          />
+        )}
       </View>
       {sheetShortcut && (
         <ShortcutSheet
