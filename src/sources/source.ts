@@ -13,7 +13,7 @@ export interface SourceContext {
   isSuperseded(): boolean;
 }
 
-export interface SourceContent {
+interface SourceContent {
   /** Each id appears once. */
   shortcuts: readonly Shortcut[];
   /** Whether the device has more items than the source lists. */

@@ -85,6 +85,12 @@ describe('a home-screen shortcut', () => {
     expect(phone.state.isClosed).toBe(false);
   });
 
+  test('that failed is closed by a tap outside its card', async () => {
+    const phone = await startApp({ entryRequest: LEDGER_REQUEST });
+    await fireEvent.press(await screen.findByTestId('scrim'));
+    expect(phone.state.isClosed).toBe(true);
+  });
+
   test('asks for a revoked permission, and then opens', async () => {
     const phone = await startApp({
       files: [createFile('Lease.pdf')],

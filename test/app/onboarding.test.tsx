@@ -169,6 +169,16 @@ describe('launcher set-up', () => {
     expect(screen.getByRole('switch')).toBeChecked();
   });
 
+  test('a refusal to list Keyhop search is reported', async () => {
+    const phone = await startApp();
+    jest
+      .spyOn(phone.services.homeScreen, 'setSearchAppListed')
+      .mockRejectedValue(new Error('the component is missing'));
+    await openSettings('Open from anywhere');
+    await pressControl(/^List Keyhop search/, 'switch');
+    expect(await screen.findByText(/did not make that/)).toBeOnTheScreen();
+  });
+
   test('the assistant row opens the assistant settings', async () => {
     const phone = await openLauncherSetup();
     await pressControl(/^Make Keyhop your assistant/);

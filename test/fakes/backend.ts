@@ -36,7 +36,7 @@ function createScriptedService<Service extends AsyncMethods<Service>>(
   return { service, handlers, calls };
 }
 
-export function assertOnline(state: FakePhoneState): void {
+function assertOnline(state: FakePhoneState): void {
   if (!state.isOnline) {
     throw new BackendError('unreachable', 'isOnline is false');
   }

@@ -5,8 +5,8 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import React from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import React, { useEffect } from 'react';
+import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -68,6 +68,26 @@ function FailureCard({
   );
 }
 
+/** Dims the launcher, and closes Keyhop on a tap. Screen readers use Close. */
+function Scrim(): React.JSX.Element {
+  const { host } = useServices();
+  const { isDark } = useTheme();
+  // The light theme's dark status icons would vanish on the scrim.
+  useEffect(() => {
+    host.setDarkSystemBars(true);
+    return () => host.setDarkSystemBars(isDark);
+  }, [host, isDark]);
+  return (
+    <Pressable
+      testID="scrim"
+      accessible={false}
+      tabIndex={-1}
+      onPress={host.close}
+      className="absolute inset-0 bg-black opacity-50"
+    />
+  );
+}
+
 /** Opens the shortcut behind a home-screen icon. The launcher stays visible beneath. */
 export function LaunchShortcutScreen(): React.JSX.Element {
   const { params } = useRoute<RouteProp<RootRoutes, 'LaunchShortcut'>>();
@@ -80,7 +100,7 @@ export function LaunchShortcutScreen(): React.JSX.Element {
     <View className="flex-1 items-center justify-center">
       {failure ? (
         <>
-          <View className="absolute inset-0 bg-black opacity-50" />
+          <Scrim />
           <FailureCard {...failure} />
         </>
       ) : (
