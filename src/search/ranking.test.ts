@@ -54,6 +54,17 @@ describe('without usage', () => {
     expect(await rankItems(items, '555', { limit: 1 })).toEqual(['Ada']);
   });
 
+  test('ranks a title by its first kind of match at any limit', async () => {
+    const titles = ['A b c d e f cafe', 'Cafe'];
+    expect(await rankItems(titles, 'af', { limit: 1 })).toEqual(['Cafe']);
+  });
+
+  test('puts source priority before consecutive initials among pins', async () => {
+    const index = await createIndex({ contact: ['A X B'], app: ['Al Bo'] });
+    const pinnedIds = new Set(['A X B', 'Al Bo']);
+    expect(searchIds(index, 'ab', { pinnedIds })).toEqual(['A X B', 'Al Bo']);
+  });
+
   test('breaks ties by source priority', async () => {
     const index = await createIndex({
       contact: ['Jo Marshall'],
@@ -131,6 +142,19 @@ describe.each(['frequency', 'recency'])('in %s mode', mode => {
     const overrides = { mode, usage, hiddenIds: new Set(['Maps']) };
     expect(await rankItems(items, 'm', overrides)).toEqual(['Mars']);
   });
+});
+
+test('in Most used, launches by other letters lift a substring above a prefix', async () => {
+  // 1 + 0.5 × ln 4 + 1 = 2.69, against 2.
+  const usage = createUsage({
+    id: 'Gmail',
+    query: 'g',
+    count: 3,
+    ageMs: HOUR_MS,
+  });
+  expect(await rankItems(['Maps', 'Gmail'], 'ma', { usage, limit: 1 })).toEqual(
+    ['Gmail'],
+  );
 });
 
 describe('Recent habits', () => {

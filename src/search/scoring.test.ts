@@ -51,6 +51,14 @@ describe('Most used', () => {
     expect(score).toBeCloseTo(3.7329, 4);
   });
 
+  test('counts every launch of an item that is opened by many queries', () => {
+    // 2 × (1 + ln 41) + 0.5 × ln 41
+    const launches = Array.from({ length: 40 }, (_, index) => ({
+      query: `b${index}`,
+    }));
+    expect(scoreItem({ launches })).toBeCloseTo(11.2839, 4);
+  });
+
   test('does not count a launch for a longer prefix', () => {
     // 2 + 0.5 × ln 2
     const score = scoreItem({ query: 'be', launches: [{ query: 'b' }] });
