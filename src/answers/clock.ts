@@ -14,7 +14,12 @@ const DURATION_PATTERN = new RegExp(
     `(?:${AMOUNT}(?:m|mins?|minutes?)\\s?)?` +
     `(?:${AMOUNT}(?:s|secs?|seconds?))?$`,
 );
-const TIME_PATTERN = /^(\d{1,2})(?::([0-5]\d))?\s?(?:([ap])\.?m\.?)?$/;
+const TIME_PATTERN = /^(\d{1,2})(?:[:.h]([0-5]\d))?\s?(?:([ap])\.?m\.?)?$/;
+/** Without the word "alarm", "7" and "7.30" are numbers, and "7h30" is a duration. */
+const UNAMBIGUOUS_TIME_PATTERN = /:|m\.?$/;
+/** After the word "timer", "5" and "7:30" count minutes. */
+const MINUTES_PATTERN = /^(\d+)(?::([0-5]\d))?$/;
+const DECADE_PATTERN = /^(?:19|20)\d0s$/;
 const COMMAND_PATTERN =
   /^(?:set (?:an? )?)?(?:timer|alarm) (?:for |at )?| (?:timer|alarm)$/;
 
@@ -54,16 +59,16 @@ function parseTimer(text: string): Answer | undefined {
 function parseAlarm(text: string): Answer | undefined {
   const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
   const typedHour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
   const isValid = meridiem
     ? typedHour >= 1 && typedHour <= 12
-    : minuteText !== undefined && typedHour <= 23;
+    : typedHour * 60 + minute <= 24 * 60;
   if (!isValid) {
     return undefined;
   }
   const hour = meridiem
     ? (typedHour % 12) + (meridiem === 'p' ? 12 : 0)
-    : typedHour;
-  const minute = Number(minuteText ?? 0);
+    : typedHour % 24;
   // A morning time always shows AM, since "7:30" may have meant the evening.
   const time = dayjs(new Date(2000, 0, 1, hour, minute)).format(
     meridiem || hour <= 12 ? 'h:mm A' : 'H:mm',
@@ -78,5 +83,12 @@ function parseAlarm(text: string): Answer | undefined {
 
 export function parseTimerOrAlarm(text: string): Answer | undefined {
   const argument = text.toLowerCase().replace(COMMAND_PATTERN, '');
-  return parseTimer(argument) ?? parseAlarm(argument);
+  if (/timer/i.test(text)) {
+    const [, minutes, seconds = '0'] = MINUTES_PATTERN.exec(argument) ?? [];
+    return parseTimer(minutes ? `${minutes}m ${seconds}s` : argument);
+  }
+  if (/alarm/i.test(text) || UNAMBIGUOUS_TIME_PATTERN.test(argument)) {
+    return parseAlarm(argument) ?? parseTimer(argument);
+  }
+  return DECADE_PATTERN.test(argument) ? undefined : parseTimer(argument);
 }

@@ -12,18 +12,18 @@ const CONVERSION_PATTERN = new RegExp(
   'i',
 );
 
-/** Symbols whose case people type on purpose: megabits, and milliwatts or megawatts. */
-const CASE_SENSITIVE_PATTERN = /^(?:[MGT]b|[mM]Wh?)$/;
+/** Symbols whose case people type on purpose: bits or bytes, and milliwatts or megawatts. */
+const CASE_SENSITIVE_PATTERN = /^(?:B|[KMGT]b|[mM]Wh?)$/;
 
 // prettier-ignore
-/** The units that a lower-case word may mean, where `convert` reads it differently or not at all. */
+/** The units that a name may mean, where `convert` reads it differently or not at all. */
 const UNIT_ALIASES = new Map<string, Unit[]>([
   ['c', ['°C', 'cups']], ['f', ['°F']], ['k', ['K']], ['centigrade', ['°C']],
   ['m', ['m', 'min']], ['oz', ['oz', 'fl oz']], ['ounces', ['ounces', 'fl oz']],
-  ['floz', ['fl oz']], ['kilo', ['kg']], ['kilos', ['kg']], ['kgs', ['kg']], ['kms', ['km']],
+  ['floz', ['fl oz']], ['gr', ['g']], ['kilo', ['kg']], ['kilos', ['kg']], ['kgs', ['kg']], ['kms', ['km']],
   ['sec', ['s']], ['secs', ['s']], ['mins', ['min']], ['hr', ['h']], ['hrs', ['h']],
   ['sqft', ['sq ft']], ['sqm', ['m²']], ['sq m', ['m²']], ['sq km', ['km²']],
-  ['b', ['B']], ['kb', ['kB']], ['mb', ['MB']], ['gb', ['GB']], ['tb', ['TB']], ['pb', ['PB']],
+  ['b', ['B', 'b']], ['Kb', ['kb']], ['kb', ['kB']], ['mb', ['MB']], ['gb', ['GB']], ['tb', ['TB']], ['pb', ['PB']],
   ['kib', ['KiB']], ['mib', ['MiB']], ['gib', ['GiB']], ['tib', ['TiB']],
   ['w', ['W']], ['kw', ['kW']], ['wh', ['Wh']], ['kwh', ['kWh']], ['j', ['J']], ['kj', ['kJ']],
   ['pa', ['Pa']], ['hpa', ['hPa']], ['kpa', ['kPa']], ['n', ['N']],
@@ -40,7 +40,7 @@ function listUnits(text: string): Unit[] {
   );
 }
 
-/** The first reading of both names that measures the same quantity. */
+/** The first reading of the names as two different units of the same quantity. */
 function findUnitPair(
   sourceName: string,
   targetName: string,
@@ -48,7 +48,8 @@ function findUnitPair(
   return listUnits(sourceName)
     .flatMap(source => listUnits(targetName).map(target => [source, target]))
     .find(
-      ([source, target]) => getMeasureKind(source) === getMeasureKind(target),
+      ([source, target]) =>
+        source !== target && getMeasureKind(source) === getMeasureKind(target),
     );
 }
 
@@ -68,30 +69,28 @@ export function parseConversion(
   if (!match) {
     return undefined;
   }
-  const [, sign, number, denominator = '1', sourceName, targetName] = match;
+  const [, sign, number, denominator, sourceName, targetName] = match;
   const units = findUnitPair(sourceName, targetName);
   if (!units) {
     return undefined;
   }
   const [source, target] = units;
-  const magnitude = parseNumber(number, decimalSeparator) / Number(denominator);
-  const quantity = sign ? -magnitude : magnitude;
+  const numerator = parseNumber(number, decimalSeparator) * (sign ? -1 : 1);
+  const quantity = numerator / Number(denominator ?? 1);
   const result = convertQuantity(quantity, source, target);
   if (!Number.isFinite(result)) {
     return undefined;
   }
 
-  const formatQuantity = (amount: number): string => {
-    const integerDigitCount = Math.abs(amount).toFixed(0).length;
-    const digitCount = Math.max(MIN_SIGNIFICANT_DIGIT_COUNT, integerDigitCount);
-    return formatNumber(amount, digitCount, decimalSeparator);
-  };
-  const value = formatQuantity(result);
+  const integerDigitCount = Math.abs(result).toFixed(0).length;
+  const digitCount = Math.max(MIN_SIGNIFICANT_DIGIT_COUNT, integerDigitCount);
+  const value = formatNumber(result, digitCount, decimalSeparator);
+  const numeratorText = String(numerator).replace('.', decimalSeparator);
   return {
     type: 'value',
     value,
     title: `= ${value} ${target}`,
-    subtitle: `${formatQuantity(quantity)} ${source}`,
+    subtitle: `${numeratorText}${denominator ? `/${denominator}` : ''} ${source}`,
     icon: { type: 'glyph', glyph: 'ruler', tint: 'teal' },
   };
 }

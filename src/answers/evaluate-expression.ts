@@ -24,11 +24,29 @@ function addDecimals(left: number, right: number): number {
     : left + right;
 }
 
-function getFunctionName(node: jsep.Expression): string | undefined {
-  const { type, callee } = node as jsep.CallExpression;
-  return type === 'CallExpression'
-    ? (callee as jsep.Identifier).name
-    : undefined;
+function getFunctionName({ callee }: jsep.CallExpression): string {
+  return (callee as jsep.Identifier).name;
+}
+
+/** Whether a node is a percentage, a signed or parenthesized one, or a sum of them. */
+function isPercentage(expression: jsep.Expression): boolean {
+  const node = expression as jsep.CoreExpression;
+  switch (node.type) {
+    case 'CallExpression':
+      return getFunctionName(node) === 'group'
+        ? node.arguments.every(isPercentage)
+        : getFunctionName(node) === 'percent';
+    case 'UnaryExpression':
+      return isPercentage(node.argument);
+    case 'BinaryExpression':
+      return (
+        (node.operator === '+' || node.operator === '-') &&
+        isPercentage(node.left) &&
+        isPercentage(node.right)
+      );
+    default:
+      return false;
+  }
 }
 
 /** jsep binds a sign tighter than a power; mathematics does the opposite. */
@@ -46,9 +64,7 @@ function evaluateBinary(node: jsep.BinaryExpression): number {
   }
   const left = evaluateNode(node.left);
   // As on a pocket calculator, 80 + 15% adds 15% of 80.
-  const isRelative =
-    getFunctionName(node.right) === 'percent' &&
-    getFunctionName(node.left) !== 'percent';
+  const isRelative = isPercentage(node.right) && !isPercentage(node.left);
   const addend = isRelative ? left * right : right;
   switch (node.operator) {
     case '+':
@@ -76,7 +92,7 @@ function evaluateNode(expression: jsep.Expression): number {
     case 'BinaryExpression':
       return evaluateBinary(node);
     case 'CallExpression': {
-      const apply = FUNCTIONS.get(getFunctionName(node) ?? '');
+      const apply = FUNCTIONS.get(getFunctionName(node));
       return apply && node.arguments.length === 1
         ? apply(evaluateNode(node.arguments[0]))
         : NaN;

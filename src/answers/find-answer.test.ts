@@ -29,6 +29,13 @@ describe('calculations', () => {
     ['80+15%', '92'],
     ['80 - 25 %', '60'],
     ['10%+5%', '0.15'],
+    ['10%+10%+10%', '0.3'],
+    ['100+10%+10%', '121'],
+    ['100+(10%)', '110'],
+    ['100+-10%', '90'],
+    ['1.234,56+1', '1235.56'],
+    ['100-2000', '-1900'],
+    ['3²+2³', '17'],
     ['2^3^2', '512'],
     ['-2^2', '-4'],
     ['(-2)^2', '4'],
@@ -79,8 +86,18 @@ describe('conversions', () => {
     ['90 m to hrs', '= 1.5 h'],
     ['5 M to ft', '= 16.4042 ft'],
     ['1 mile in mm', '= 1609344 mm'],
+    ['100 gr to oz', '= 3.5274 oz'],
+    ['100 Kb to kB', '= 12.5 kB'],
+    ['8 b to B', '= 1 B'],
   ])('%s is %s', (text, expected) => {
     expect(getAnswer(text).title).toBe(expected);
+  });
+
+  test.each([
+    ['123456.78 m to cm', '123456.78 m'],
+    ['-1/3 c to ml', '-1/3 cups'],
+  ])('%s is read as %s', (text, expected) => {
+    expect(getAnswer(text).subtitle).toBe(expected);
   });
 });
 
@@ -91,6 +108,8 @@ describe('addresses', () => {
     ['1 (415) 555-1234', '14155551234'],
     ['+44 (0)20 7946 0958', '+442079460958'],
     ['030/1234567', '0301234567'],
+    ['415\u2013555\u20110134', '4155550134'],
+    ['\u202A+1 415 555 0134\u202C', '+14155550134'],
   ])('%s calls %s', (text, phoneNumber) => {
     expect(getAnswer(text).target).toEqual({ type: 'call', phoneNumber });
   });
@@ -121,6 +140,9 @@ describe('timers and alarms', () => {
     ['1 h 5 min 10 sec', 3910],
     ['1,5 hours', 5400],
     ['set a timer for 3 minutes', 180],
+    ['timer 7:30', 450],
+    ['timer 5', 300],
+    ['alarm 5 min', 300],
   ])('%s sets a timer for %i seconds', (text, seconds) => {
     expect(listExtraValues(text)).toEqual([seconds]);
   });
@@ -131,6 +153,10 @@ describe('timers and alarms', () => {
     ['7:30 PM', [19, 30]],
     ['12am', [0, 0]],
     ['alarm 12 pm', [12, 0]],
+    ['alarm 7h30', [7, 30]],
+    ['alarm 7', [7, 0]],
+    ['7.30pm', [19, 30]],
+    ['24:00', [0, 0]],
   ])('%s sets an alarm for %j', (text, time) => {
     expect(listExtraValues(text)).toEqual(time);
   });
@@ -142,6 +168,7 @@ test.each([
   '2027-01-15', '15.01.2027', '1/15/27', '01/02', '2026-2027', '2027-11',
   'notes.md', 'archive.zip', 'node.js', 'IMG-2027.jpg', '1920x1080.png', 'covid-19',
   '5 km in kg', '5 things to do', '1 constructor to m', 'constructor(1)+1',
+  '9007199254740993-9007199254740992', '5 m in m', '1990s', '7.30', '24:30', 'timer 7pm',
   '25:00', '13pm', '0 min', '25 h', 'intent://a.com', 'ann@', 'file:///a.com',
 ])('"%s" has no answer', text => {
   expect(getAnswer(text)).toBeUndefined();

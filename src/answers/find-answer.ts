@@ -27,6 +27,15 @@ const PARSERS: Record<AnswerKind, AnswerParser> = {
 
 export const ANSWER_KINDS = Object.keys(PARSERS) as AnswerKind[];
 
+/** Pasted text carries direction marks and typographic dashes, phone numbers above all. */
+function cleanText(text: string): string {
+  return text
+    .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2013\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 /** The answer of the first enabled kind that reads `text`. */
 export function findAnswer(
   text: string,
@@ -36,10 +45,10 @@ export function findAnswer(
   if (text.length > MAX_TEXT_LENGTH) {
     return undefined;
   }
-  const trimmedText = text.trim().replace(/\s+/g, ' ');
+  const cleanedText = cleanText(text);
   for (const kind of ANSWER_KINDS) {
     const answer =
-      enabledKinds[kind] && PARSERS[kind](trimmedText, decimalSeparator);
+      enabledKinds[kind] && PARSERS[kind](cleanedText, decimalSeparator);
     if (answer) {
       return { ...answer, kind };
     }

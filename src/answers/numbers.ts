@@ -12,18 +12,29 @@ export function getDecimalSeparator(languageTag: string): DecimalSeparator {
   return (1.5).toLocaleString(languageTag).includes(',') ? ',' : '.';
 }
 
+/** Where `text` has both separators, the last one is the decimal one. */
+function findDecimalSeparator(text: string): DecimalSeparator | undefined {
+  if (!text.includes('.') || !text.includes(',')) {
+    return undefined;
+  }
+  return text.lastIndexOf('.') > text.lastIndexOf(',') ? '.' : ',';
+}
+
 /**
  * Accepts either separator as the decimal one. `decimalSeparator` decides the
- * ambiguous case, such as "1,500". Returns NaN for a malformed number.
+ * ambiguous case, such as "1,500". Returns NaN for a malformed number, and for
+ * one whose integer digits a double cannot hold.
  */
 export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator,
 ): number {
-  const ungroupedText = GROUPED_PATTERNS[decimalSeparator].test(text)
-    ? text.replace(decimalSeparator === '.' ? /,/g : /\./g, '')
+  const separator = findDecimalSeparator(text) ?? decimalSeparator;
+  const ungroupedText = GROUPED_PATTERNS[separator].test(text)
+    ? text.replace(separator === '.' ? /,/g : /\./g, '')
     : text;
-  return Number(ungroupedText.replace(',', '.'));
+  const value = Number(ungroupedText.replace(',', '.'));
+  return value <= Number.MAX_SAFE_INTEGER ? value : NaN;
 }
 
 /** Keeps every digit of a safe integer, and uses an exponent beyond that range. */
