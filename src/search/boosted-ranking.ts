@@ -21,7 +21,7 @@ import { getPostings, type Search } from './search';
 import type { SearchItem } from './types';
 
 /** Running a matcher on an entry costs about as much as reading this many postings. */
-const POSTINGS_PER_MATCH_ATTEMPT = 6;
+const POSTINGS_PER_MATCH_ATTEMPT = 12;
 
 /** The boosted entries that have the query's characters and could reach `minScore`. */
 function listContenders<Item extends SearchItem>(

@@ -43,6 +43,7 @@ describe('finds', () => {
     ['a typo in a short word, in any order', 'smith jon', 'John Smith'],
     ["a typo in a short word's first letter", 'rom weller', 'Tom Weller'],
     ['a typo in a two-letter word', 'bella pr', 'Bella Ortiz'],
+    ['a space in place of a letter', 'calc lator', 'Calculator'],
     ['a typo in place of a space', 'playxstore', 'Play Store'],
     ['a typo in a title typed without spaces', 'playstroe', 'Play Store'],
     ['a typo in a word typed without its hyphen', 'wifo', 'Wi-Fi'],

@@ -1,36 +1,59 @@
 import type { PostingList, PostingLists } from './posting-lists';
 
 /** Beyond these, an intersection costs more than rejecting the shorter list's entries. */
-const MAX_INTERSECTED_LENGTH = 3000;
+const MAX_INTERSECTED_LENGTH = 6000;
 const MAX_INTERSECTED_LENGTH_RATIO = 16;
 
-/** A condition on an entry's index keys. No list is empty, and `keys` requires all of them. */
-export type KeyCondition =
-  | { keys: readonly number[] }
-  | { anyKey: readonly number[] }
-  | { allOf: readonly KeyCondition[] };
+/** A condition on an entry's index keys. It names at least one key. */
+export interface KeyCondition {
+  /** An entry has all of these. */
+  keys: readonly number[];
+  /** If given, an entry also has at least one of these. */
+  alternativeKeys?: readonly number[];
+}
 
 const NO_POSTINGS = new Uint16Array(0);
 
-function selectShortestList(
+export function getPostingList(
   { offsets, entryIndexes }: PostingLists,
-  keys: readonly number[],
+  key: number,
 ): PostingList {
+  const bucket = key % (offsets.length - 1);
+  return entryIndexes.subarray(offsets[bucket], offsets[bucket + 1]);
+}
+
+/** The two shortest lists of `keys`, or the only one. */
+function selectShortestLists(
+  postingLists: PostingLists,
+  keys: readonly number[],
+): PostingList[] {
+  const { offsets } = postingLists;
   const bucketCount = offsets.length - 1;
-  let start = 0;
+  let shortestKey = 0;
   let shortestLength = Infinity;
+  let nextKey = 0;
+  let nextLength = Infinity;
   for (let index = 0; index < keys.length; index++) {
-    const bucket = keys[index] % bucketCount;
+    const key = keys[index];
+    const bucket = key % bucketCount;
     const length = offsets[bucket + 1] - offsets[bucket];
     if (length === 0) {
-      return NO_POSTINGS;
+      return [NO_POSTINGS];
     }
     if (length < shortestLength) {
-      start = offsets[bucket];
+      nextKey = shortestKey;
+      nextLength = shortestLength;
+      shortestKey = key;
       shortestLength = length;
+    } else if (length < nextLength && key !== shortestKey) {
+      nextKey = key;
+      nextLength = length;
     }
   }
-  return entryIndexes.subarray(start, start + shortestLength);
+  const shortest = getPostingList(postingLists, shortestKey);
+  return nextLength === Infinity
+    ? [shortest]
+    : [shortest, getPostingList(postingLists, nextKey)];
 }
 
 function uniteLists(lists: readonly PostingList[]): PostingList {
@@ -64,7 +87,7 @@ function narrowLists(lists: PostingList[]): PostingList {
     shortest.length * MAX_INTERSECTED_LENGTH_RATIO,
     MAX_INTERSECTED_LENGTH,
   );
-  if (next === undefined || next.length > maxLength) {
+  if (next.length > maxLength) {
     return shortest;
   }
   let nextIndex = 0;
@@ -79,19 +102,17 @@ function narrowLists(lists: PostingList[]): PostingList {
 /** Returns every entry that meets `condition`, and some that do not. */
 export function selectPostings(
   postingLists: PostingLists,
-  condition: KeyCondition,
+  { keys, alternativeKeys }: KeyCondition,
 ): PostingList {
-  if ('keys' in condition) {
-    return selectShortestList(postingLists, condition.keys);
-  }
-  if ('anyKey' in condition) {
-    return uniteLists(
-      condition.anyKey
-        .map(key => selectShortestList(postingLists, [key]))
-        .filter(list => list.length > 0),
+  const lists = keys.length > 0 ? selectShortestLists(postingLists, keys) : [];
+  if (alternativeKeys !== undefined && lists[0]?.length !== 0) {
+    lists.push(
+      uniteLists(
+        alternativeKeys
+          .map(key => getPostingList(postingLists, key))
+          .filter(list => list.length > 0),
+      ),
     );
   }
-  return narrowLists(
-    condition.allOf.map(operand => selectPostings(postingLists, operand)),
-  );
+  return lists.length === 1 ? lists[0] : narrowLists(lists);
 }

@@ -14,7 +14,7 @@ import {
   type Matcher,
 } from './matchers/matcher';
 import type { PostingList } from './posting-lists';
-import { selectPostings } from './posting-selection';
+import { getPostingList } from './posting-selection';
 import { isExpired, type ScopedSource } from './ranking-scope';
 import { getPostings, type Search } from './search';
 import type { SearchItem } from './types';
@@ -36,9 +36,10 @@ function selectScanPostings<Item extends SearchItem>(
   if (!isAtStart) {
     return postings;
   }
-  const titlePostings = selectPostings(source.postingLists, {
-    keys: [createTitlePrefixKey(matcher.titlePrefix)],
-  });
+  const titlePostings = getPostingList(
+    source.postingLists,
+    createTitlePrefixKey(matcher.titlePrefix),
+  );
   return titlePostings.length < postings.length ? titlePostings : postings;
 }
 

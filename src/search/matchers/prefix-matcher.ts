@@ -4,7 +4,6 @@ import type { Entry } from '../entry';
 import { toTextRange, type Field } from '../field';
 import { listWordPrefixKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
-import type { KeyCondition } from '../posting-selection';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import {
@@ -94,10 +93,6 @@ export function sortRanges(ranges: TextRange[]): TextRange[] {
   return ranges.length < 2 ? ranges : ranges.sort((a, b) => a.start - b.start);
 }
 
-export function createPrefixCondition(token: FoldedText): KeyCondition {
-  return { keys: listWordPrefixKeys(token) };
-}
-
 /** Matches the query, or each of its tokens in any order, at the start of a word. */
 export function createPrefixMatcher(query: Query): Matcher {
   const { text, compactText, firstLetter, tokens } = query;
@@ -123,7 +118,7 @@ export function createPrefixMatcher(query: Query): Matcher {
   return {
     kind: 'prefix',
     titlePrefix: tokens.length > 1 ? firstLetter : compactText,
-    condition: { allOf: tokens.map(createPrefixCondition) },
+    condition: { keys: tokens.flatMap(listWordPrefixKeys) },
     initialsMask: createCharacterMask(
       tokens.map(token => removeSeparators(token).charAt(0)).join(''),
     ),

@@ -1,13 +1,12 @@
 import { CharacterType, type FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
 import { toCompactOffset, toTextRange, type Field } from '../field';
-import { listTypoKeys } from '../index-keys';
+import { listTypoKeys, listWordPrefixKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
 import { matchFields, type FieldMatcher, type Matcher } from './matcher';
 import {
-  createPrefixCondition,
   findWordPrefixes,
   isClaimed,
   sortPrefixes,
@@ -152,23 +151,28 @@ function createTypoMatcher(
   firstLetter: string,
 ): Matcher {
   const prefixes = sortPrefixes(literalTokens);
+  // One edit leaves one of these intact, which `includes` checks for less than the edits cost.
+  const headLength = Math.floor((mistyped.length - 1) / 2);
+  const head = mistyped.slice(0, headLength);
+  const tail = mistyped.slice(headLength + 1);
   const matchField: FieldMatcher = field => {
+    const { compactText } = field;
+    if (!compactText.includes(head) && !compactText.includes(tail)) {
+      return undefined;
+    }
     const ranges = findWordPrefixes(field, prefixes);
     const typoRange = ranges && findNearPrefix(field, mistyped, ranges);
     return ranges && typoRange && sortRanges(ranges.concat(typoRange));
   };
   const firstEditIndex = mistyped.length < MIN_FIRST_LETTER_TYPO_LENGTH ? 1 : 0;
-  const typoKeys = listTypoKeys(mistyped, firstEditIndex);
   const initials = literalTokens.map(token =>
     removeSeparators(token).charAt(0),
   );
   return {
     kind: 'typo',
     condition: {
-      allOf: [
-        { anyKey: typoKeys },
-        ...literalTokens.map(createPrefixCondition),
-      ],
+      keys: literalTokens.flatMap(listWordPrefixKeys),
+      alternativeKeys: listTypoKeys(mistyped, firstEditIndex),
     },
     titlePrefix: firstLetter,
     initialsMask: createCharacterMask(initials.join('')),
@@ -176,7 +180,7 @@ function createTypoMatcher(
   };
 }
 
-/** Match word prefixes with one substitution, omission, insertion or transposition. */
+/** The matchers for word prefixes with one substitution, omission, insertion or transposition. */
 export function createTypoMatchers(query: Query): Matcher[] {
   return allowsTypo(query)
     ? listInterpretations(query.tokens).map(interpretation =>
