@@ -4,7 +4,7 @@ export const backup = {
   dateFormat: 'D MMM YYYY',
   dateTime: '{{date}}, {{time}}',
   noBackup: 'No backup yet',
-  noBackupHint: 'One file moves everything to a new phone',
+  noBackupHint: 'One file moves your setup to a new phone',
   lastBackup: 'Last backup',
   lastBackupDate: 'Last backup {{date}}',
   export: 'Save a backup',

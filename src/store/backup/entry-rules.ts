@@ -5,13 +5,12 @@ import {
   urlTemplateSchema,
 } from '../../app-search/provider-form';
 import type { EntryRules } from '../../backup/validation';
-import { createDetailsSchema } from '../../custom-shortcuts/details-schema';
+import { MAX_KEYWORDS_LENGTH } from '../../custom-shortcuts/details-schema';
 import { parseLink, parseWebAddress } from '../../custom-shortcuts/url-parsing';
 import { PROVIDERS } from '../../integrations/catalog';
 import { isForumValid } from '../../integrations/imports/forums';
 import { isPlaceValid } from '../../integrations/imports/places';
 
-const DETAILS_SCHEMA = createDetailsSchema();
 const ITEM_RULES = { forums: isForumValid, places: isPlaceValid };
 
 export const ENTRY_RULES: EntryRules = {
@@ -33,11 +32,7 @@ export const ENTRY_RULES: EntryRules = {
   },
 
   areKeywordsValid: keywords =>
-    DETAILS_SCHEMA.safeParse({
-      title: 'valid',
-      keywords: keywords.join(','),
-      icon: null,
-    }).success,
+    keywords.join(',').length <= MAX_KEYWORDS_LENGTH,
 
   isProviderValid: ({ id, name, urlTemplate }) =>
     !PROVIDER_CATALOG.some(entry => entry.id === id) &&

@@ -74,7 +74,9 @@ export function ItemList({
         <View className="flex-row items-center">
           <View className="flex-1">
             <ShortcutRow
-              shortcut={shortcut}
+              // The screen's title already names the provider.
+              shortcut={{ ...shortcut, tag: undefined }}
+              isSourceKnown
               onPress={() =>
                 runLaunch(launch({ target, choice: { id, query: '' } }))
               }
