@@ -1,3 +1,5 @@
+import type { Shortcut } from '../model/shortcut';
+import { normalizeText } from '../search';
 import type { SearchProvider } from './provider';
 
 /** Typed text that starts with a provider's keyword and a space. */
@@ -38,4 +40,18 @@ export function parseScope(
 /** The text that `parseScope` reads as this scope. */
 export function formatScope({ provider, query }: QueryScope): string {
   return `${provider.keywords[0] ?? getNameKeyword(provider)} ${query}`;
+}
+
+/**
+ * Whether a search result keeps Enter although `text` reads as `scope`. It does
+ * when the user is typing its title, as with "yt music" for YT Music.
+ */
+export function outranksScope(
+  shortcut: Shortcut,
+  text: string,
+  scope: QueryScope,
+): boolean {
+  const title = normalizeText(shortcut.title);
+  const typedText = normalizeText(text.trim());
+  return scope.query === '' ? title === typedText : title.startsWith(typedText);
 }

@@ -1,5 +1,6 @@
 import { createApp } from '../../test/fakes';
 import { DEFAULT_PROVIDER_PREFERENCES } from '../model/search-provider';
+import { findProviderByKeyword } from './query-scope';
 import { resolveProviders } from './resolve-providers';
 
 const YOUTUBE = createApp('YouTube', 'com.google.android.youtube');
@@ -64,4 +65,16 @@ test('the web search takes over from a default that is gone', () => {
   expect(providers.filter(provider => provider.isDefault)).toMatchObject([
     { id: 'google' },
   ]);
+});
+
+test("the user's keyword wins over the catalog's when that app is installed later", () => {
+  const providers = resolveProviders(
+    {
+      ...DEFAULT_PROVIDER_PREFERENCES,
+      overrides: [{ id: 'duckduckgo', isEnabled: true, keywords: ['YT'] }],
+    },
+    [YOUTUBE],
+    [],
+  );
+  expect(findProviderByKeyword(providers, 'yt').id).toBe('duckduckgo');
 });

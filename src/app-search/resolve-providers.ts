@@ -94,6 +94,10 @@ export function resolveProviders(
   const defaultId =
     definitions.find(({ id }) => id === preferences.defaultProviderId)?.id ??
     WEB_SEARCH_ID;
+  // A keyword that the user chose is not lost to an app installed later.
+  const userKeywords = preferences.overrides
+    .flatMap(({ keywords = [] }) => keywords)
+    .map(keyword => keyword.toLowerCase());
 
   const providers = sortDefinitions(definitions, preferences.orderedIds).map(
     (definition): SearchProvider => {
@@ -105,7 +109,11 @@ export function resolveProviders(
       const isDefault = id === defaultId;
       return {
         ...definition,
-        keywords: override?.keywords ?? definition.keywords,
+        keywords:
+          override?.keywords ??
+          definition.keywords.filter(
+            keyword => !userKeywords.includes(keyword),
+          ),
         icon: selectIcon(definition, app),
         isCustom,
         isInstalled,

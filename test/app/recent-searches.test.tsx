@@ -59,6 +59,26 @@ test('a failed launch says why and stores nothing', async () => {
   expect(JSON.stringify(phone.state.storage)).not.toContain('zzzz');
 });
 
+test('a failed launch does not refresh an earlier search', async () => {
+  const phone = await startWithSearches('lofi');
+  const searches = await listRecentSearches(phone);
+  phone.advanceClock(DAY_MS);
+  jest
+    .spyOn(phone.services.launcher, 'startIntent')
+    .mockRejectedValue(new Error());
+  await searchYouTube(phone, 'LOFI');
+  expect(await listRecentSearches(phone)).toEqual(searches);
+});
+
+test('a search survives the process ending during its launch', async () => {
+  const phone = await startApp({ apps: [YOUTUBE] });
+  phone.services.launcher.startIntent = () => new Promise(() => {});
+  await searchYouTube(phone, 'lofi');
+  expect(await listRecentSearches(await restartApp(phone))).toMatchObject([
+    { query: 'lofi' },
+  ]);
+});
+
 test('nothing is stored while the source is off', async () => {
   const settings = { ...DEFAULT_SETTINGS, disabledSources: ['recent_search'] };
   const phone = await startApp({}, { settings });
@@ -94,6 +114,16 @@ test('a pinned search outlives the others', async () => {
   await typeQuery('lofi');
   expect(listRowTitles()).toContain('lofi jazz');
   expect(listRowTitles()).not.toContain('lofi rain');
+});
+
+test('unpinning an old search does not delete it', async () => {
+  const phone = await startWithSearches('lofi');
+  await openSettings('Recent searches');
+  await pressControl('Pin lofi');
+  await restartApp(phone, { now: phone.state.now + 100 * DAY_MS });
+  await openSettings('Recent searches');
+  await pressControl('Unpin lofi');
+  expect(screen.getByText('21 days left')).toBeOnTheScreen();
 });
 
 test('Settings deletes one search, with Undo', async () => {

@@ -6,6 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { SearchIndex } from '../../src/search';
+import { loadRuntime } from '../../src/store/runtime';
 import { createApp } from '../fakes';
 import {
   getSearchField,
@@ -30,6 +31,10 @@ async function chooseSheetAction(title, action) {
   await typeQuery(title);
   await longPressControl(new RegExp(`^${title}`));
   await pressControl(action);
+}
+
+function getSettingsTab() {
+  return screen.getByRole('tab', { name: 'Settings' });
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -105,6 +110,33 @@ test('neither a launch nor a pin rebuilds the index', async () => {
   await chooseSheetAction('Zoom', 'Pin');
   expect(setSource).not.toHaveBeenCalled();
 });
+
+test('a keystroke re-renders only the search screen', async () => {
+  const phone = await startApp({ apps });
+  const { store } = await loadRuntime(phone.services);
+  await typeQuery('z');
+  const state = store.getState();
+  const [tabProps, fieldProps] = [
+    getSettingsTab().props,
+    getSearchField().props,
+  ];
+
+  await typeQuery('zo');
+
+  // An element that renders again gets a new props object.
+  expect(getSearchField().props).not.toBe(fieldProps);
+  expect(getSettingsTab().props).toBe(tabProps);
+  expect(store.getState()).toBe(state);
+});
+
+test.each(['([+*\\', '__proto__', 'zo\uD83D', 'qx '.repeat(3400)])(
+  'bad input %# gets an ordinary answer',
+  async text => {
+    await startApp({ apps });
+    await typeQuery(text);
+    expect(screen.getByLabelText('Search in Google')).toBeOnTheScreen();
+  },
+);
 
 test('the keyboard is asked for again on each return', async () => {
   const phone = await startApp();

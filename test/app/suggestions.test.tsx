@@ -118,6 +118,17 @@ describe('requests', () => {
     expect(screen.queryByText('lofi late')).toBeNull();
   });
 
+  test('going offline cancels the request and shows no chips', async () => {
+    const phone = await startWithSuggestions();
+    await typeAndPause('lofi');
+    phone.backend.handlers.getSuggestions = () => new Promise(() => {});
+    await typeAndPause('lofi m');
+    await act(async () => phone.update({ isOnline: false }));
+
+    expect(phone.backend.calls.getSuggestions[1][1].aborted).toBe(true);
+    expect(screen.queryByText('lofi mix')).toBeNull();
+  });
+
   test('a failure removes the chips and is not retried', async () => {
     const phone = await startWithSuggestions();
     await typeAndPause('lofi');

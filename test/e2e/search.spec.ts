@@ -63,14 +63,23 @@ test('a tap beside the results closes the overlay', async ({
   await expect.poll(() => phone.getState('isClosed')).toBe(true);
 });
 
-test("a tap on the overlay's field does not close it", async ({
+test("a tap that misses the overlay's controls does not close it", async ({
   page,
   openApp,
   phone,
 }) => {
   await openApp({ parameters: { entry: 'overlay' } });
   await getSearchField(page).click();
-  await getSearchField(page).pressSequentially('bella o');
+  await getSearchField(page).fill('qqxx');
+  const field = await getSearchField(page).boundingBox();
+  const searchIconX = field.x - 24;
+  await page.mouse.click(searchIconX, field.y + field.height / 2);
+  await page.getByText('No results').click();
+  await page
+    .getByTestId('suggestion-row')
+    .click({ position: { x: 300, y: 24 } });
+  await page.getByTestId('app-row').click({ position: { x: 100, y: 1 } });
+
   expect(await phone.getState('isClosed')).toBe(false);
 });
 

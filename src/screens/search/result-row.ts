@@ -3,7 +3,7 @@ import type {
   Highlights,
   ShortcutAppearance,
 } from '../../components/ShortcutSummary';
-import type { ShortcutAction } from '../../model/shortcut';
+import type { Shortcut, ShortcutAction } from '../../model/shortcut';
 import type { Target } from '../../model/target';
 
 /** One row of the search screen, with what pressing it does. */
@@ -13,6 +13,12 @@ export interface ResultRow {
   buttons?: readonly RowButton[];
   onPress: () => void;
   onLongPress?: () => void;
+}
+
+export interface ShortcutSelection {
+  shortcut: Shortcut;
+  /** The text that found the shortcut, for the ranking to learn. */
+  query: string;
 }
 
 export function createButtons(

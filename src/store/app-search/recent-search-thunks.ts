@@ -2,6 +2,7 @@ import type { SearchProvider } from '../../app-search/provider';
 import {
   createRecentSearch,
   listPurgeableIds,
+  RETENTION_MS,
 } from '../../app-search/recent-searches';
 import { createSearchTarget } from '../../app-search/search-target';
 import { MAX_QUERY_LENGTH } from '../../search';
@@ -11,15 +12,20 @@ import { shortcutsRemoved } from '../shortcut-events';
 import type { AppThunk } from '../types';
 import { searchRecorded } from './recent-searches-slice';
 
+/** Also renews each pinned search that has expired, so that unpinning does not delete it. */
 export function purgeRecentSearches(): AppThunk {
   return (dispatch, getState, { services }) => {
-    const ids = listPurgeableIds(
-      getState().recentSearches.searches,
-      selectPinnedIds(getState()),
-      services.clock.now(),
-    );
+    const { searches } = getState().recentSearches;
+    const pinnedIds = selectPinnedIds(getState());
+    const now = services.clock.now();
+    const ids = listPurgeableIds(searches, pinnedIds, now);
     if (ids.length > 0) {
       dispatch(shortcutsRemoved(ids));
+    }
+    for (const search of searches) {
+      if (pinnedIds.has(search.id) && search.expiresAt <= now) {
+        dispatch(searchRecorded({ ...search, expiresAt: now + RETENTION_MS }));
+      }
     }
   };
 }
@@ -37,26 +43,42 @@ export function clearRecentSearches(providerId?: string): AppThunk {
 }
 
 /**
- * Runs `query` in `provider`, and keeps it as a recent search once the app has
- * opened. Nothing is kept while that source is off, or past `MAX_QUERY_LENGTH`.
+ * Runs `query` in `provider`, and keeps it as a recent search unless the launch
+ * fails. Nothing is kept while that source is off, or past `MAX_QUERY_LENGTH`.
  */
 export function searchInApp(
   provider: SearchProvider,
   query: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, saveState }) => {
+  return async (dispatch, getState, { services }) => {
+    const { recentSearches, settings, storageStatus } = getState();
     const target = createSearchTarget(provider, query);
     if (
       query.length > MAX_QUERY_LENGTH ||
-      getState().settings.disabledSources.includes('recent_search')
+      settings.disabledSources.includes('recent_search') ||
+      // Settings that could not be read may have that source off.
+      storageStatus.hasReadFailure
     ) {
       return dispatch(launch({ target }));
     }
     const search = createRecentSearch(provider.id, query, services.clock.now());
-    // The empty query lists it under Recent without teaching it any prefix.
-    await dispatch(launch({ target, choice: { id: search.id, query: '' } }));
+    const { id } = search;
+    const previousSearch = recentSearches.searches.find(
+      entry => entry.id === id,
+    );
+    // Recorded first, because `launch` saves before the other app opens.
     dispatch(searchRecorded(search));
+    try {
+      // The empty query lists it under Recent without teaching it any prefix.
+      await dispatch(launch({ target, choice: { id, query: '' } }));
+    } catch (error) {
+      dispatch(
+        previousSearch
+          ? searchRecorded(previousSearch)
+          : shortcutsRemoved([id]),
+      );
+      throw error;
+    }
     dispatch(purgeRecentSearches());
-    await saveState();
   };
 }

@@ -5,14 +5,13 @@ import React from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ShortcutSummary } from '../../../components/ShortcutSummary';
-import { useToast } from '../../../components/ToastProvider';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import type { Shortcut } from '../../../model/shortcut';
 import { useAppDispatch, useServices } from '../../../store/hooks';
 import { pinChanged } from '../../../store/search/customizations-slice';
-import { deleteShortcut } from '../../../store/search/delete-shortcut';
 import { launch } from '../../../store/search/launch';
+import { useDeleteShortcut } from '../../search/hooks/useDeleteShortcut';
 import { useLaunch } from '../../search/hooks/useLaunch';
 
 interface RecentSearchItemProps {
@@ -24,7 +23,7 @@ export function RecentSearchItem({
 }: RecentSearchItemProps): React.JSX.Element {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const showToast = useToast();
+  const handleDelete = useDeleteShortcut(shortcut);
   const runLaunch = useLaunch();
   const { id, title, target, expiresAt } = shortcut;
   const isPinned = expiresAt === undefined;
@@ -33,14 +32,6 @@ export function RecentSearchItem({
     : t('appSearch.recent.daysLeft', {
         count: Math.ceil(dayjs(expiresAt).diff(clock.now(), 'hour', true) / 24),
       });
-
-  function handleDelete(): void {
-    const undoDeletion = dispatch(deleteShortcut(id));
-    showToast({
-      message: t('search.sheet.deleted', { title }),
-      action: { label: t('common.undo'), onPress: undoDeletion },
-    });
-  }
 
   return (
     <View className="flex-row items-center pr-1">

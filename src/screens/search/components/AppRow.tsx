@@ -1,14 +1,18 @@
 import React, { memo } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { SearchProvider } from '../../../app-search/provider';
+import { parseScope } from '../../../app-search/query-scope';
 import { Card } from '../../../components/Card';
 import { IconLabelButton } from '../../../components/IconLabelButton';
 import { ShortcutIcon } from '../../../components/ShortcutIcon';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
+import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/ThemeProvider';
+import type { RunLaunch } from '../hooks/useLaunch';
+import { TapBarrier } from './TapBarrier';
 
 const SCREEN_MARGIN = 12;
 const MIN_COLUMN_WIDTH = { labelled: 64, compact: 50 };
@@ -16,13 +20,15 @@ const MIN_COLUMN_WIDTH = { labelled: 64, compact: 50 };
 interface AppRowProps {
   /** Leaves out the names, where the keyboard leaves little room. */
   isCompact: boolean;
-  onSelect: (provider: SearchProvider) => void;
+  getText: () => string;
+  runLaunch: RunLaunch;
 }
 
 /** The apps that can run the typed query. It does not render again on a keystroke. */
 export const AppRow = memo(function AppRowContent({
   isCompact,
-  onSelect,
+  getText,
+  runLaunch,
 }: AppRowProps): React.JSX.Element {
   const providers = useAppSelector(selectEnabledProviders);
   const { fontScale } = useTheme();
@@ -34,12 +40,18 @@ export const AppRow = memo(function AppRowContent({
   const columnCount = Math.floor(rowWidth / minWidth - 0.5) + 0.5;
   const columnStyle = { width: rowWidth / columnCount };
 
+  function handleSelect(provider: SearchProvider): void {
+    // A keyword with nothing after it is an ordinary query here.
+    const query = parseScope(getText(), providers)?.query || getText().trim();
+    runLaunch(searchInApp(provider, query));
+  }
+
   function renderProvider(provider: SearchProvider): React.JSX.Element {
     const label = t('appSearch.searchIn', { name: provider.name });
     return isCompact ? (
       <Touchable
         aria-label={label}
-        onPress={() => onSelect(provider)}
+        onPress={() => handleSelect(provider)}
         className="h-12 items-center justify-center rounded-control"
       >
         <ShortcutIcon icon={provider.icon} size={32} />
@@ -49,26 +61,28 @@ export const AppRow = memo(function AppRowContent({
         icon={provider.icon}
         label={provider.name}
         accessibilityLabel={label}
-        onPress={() => onSelect(provider)}
+        onPress={() => handleSelect(provider)}
         className="my-1"
       />
     );
   }
 
   return (
-    <Card testID="app-row" className="mx-3">
-      <FlatList
-        horizontal
-        data={providers}
-        keyExtractor={provider => provider.id}
-        initialNumToRender={Math.ceil(columnCount)}
-        windowSize={3}
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        renderItem={({ item }) => (
-          <View style={columnStyle}>{renderProvider(item)}</View>
-        )}
-      />
-    </Card>
+    <TapBarrier className="px-3">
+      <Card testID="app-row">
+        <FlatList
+          horizontal
+          data={providers}
+          keyExtractor={provider => provider.id}
+          initialNumToRender={Math.ceil(columnCount)}
+          windowSize={3}
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          renderItem={({ item }) => (
+            <View style={columnStyle}>{renderProvider(item)}</View>
+          )}
+        />
+      </Card>
+    </TapBarrier>
   );
 });

@@ -1,18 +1,16 @@
 import React, { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import type { SearchProvider } from '../../../app-search/provider';
 import { parseScope } from '../../../app-search/query-scope';
 import { SearchField } from '../../../components/SearchField';
 import { t } from '../../../i18n';
-import type { Shortcut } from '../../../model/shortcut';
 import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
-import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector, useServices } from '../../../store/hooks';
 import { useInputFocus } from '../hooks/useInputFocus';
 import { useLaunch } from '../hooks/useLaunch';
 import { useQueryText } from '../hooks/useQueryText';
 import { useResultRows } from '../hooks/useResultRows';
 import { useSubmit } from '../hooks/useSubmit';
+import type { ShortcutSelection } from '../result-row';
 import { AppRow } from './AppRow';
 import { Layer } from './Layer';
 import { NoResults } from './NoResults';
@@ -20,6 +18,7 @@ import { ResultList } from './ResultList';
 import { ShortcutSheet } from './ShortcutSheet';
 import { StartView } from './StartView';
 import { SuggestionRow } from './SuggestionRow';
+import { TapBarrier } from './TapBarrier';
 
 /** Below this height, in dp, the names in the app row would cost a result. */
 const COMPACT_MAX_HEIGHT = 420;
@@ -35,7 +34,7 @@ export function SearchPanel({
   initialText = '',
 }: SearchPanelProps): React.JSX.Element {
   const { host } = useServices();
-  const inputRef = useInputFocus();
+  const { inputRef, focusInput } = useInputFocus();
   const providers = useAppSelector(selectEnabledProviders);
   const isReversed = useAppSelector(
     ({ settings }) =>
@@ -43,7 +42,7 @@ export function SearchPanel({
       'bottom',
   );
   const { text, isEdited, setText, getText } = useQueryText(initialText);
-  const [sheetShortcut, setSheetShortcut] = useState<Shortcut | null>(null);
+  const [selection, setSelection] = useState<ShortcutSelection>();
   const [isCompact, setIsCompact] = useState(false);
   // As the app row's key, it scrolls the row back to its start after a launch.
   const [launchCount, setLaunchCount] = useState(0);
@@ -72,25 +71,15 @@ export function SearchPanel({
   const handleFill = useCallback(
     (newText: string) => {
       setText(newText);
-      inputRef.current?.focus();
-      host.showKeyboard();
+      focusInput();
     },
-    [host, inputRef, setText],
-  );
-
-  const handleSelectProvider = useCallback(
-    (provider: SearchProvider) => {
-      // A keyword with nothing after it is an ordinary query here.
-      const query = parseScope(getText(), providers)?.query || getText().trim();
-      runLaunch(searchInApp(provider, query));
-    },
-    [getText, providers, runLaunch],
+    [focusInput, setText],
   );
 
   const { createRow, listRows } = useResultRows({
     runLaunch,
     onFill: handleFill,
-    onOpenSheet: setSheetShortcut,
+    onOpenSheet: setSelection,
   });
   const submitText = useSubmit(text, listRows, runLaunch);
 
@@ -106,7 +95,7 @@ export function SearchPanel({
         setIsCompact(event.nativeEvent.layout.height < COMPACT_MAX_HEIGHT)
       }
     >
-      <View className="px-3">
+      <TapBarrier className="px-3" onPress={focusInput}>
         <SearchField
           ref={inputRef}
           // Android drops the keyboard request of a field that is not attached yet.
@@ -120,7 +109,7 @@ export function SearchPanel({
           // The event's text is the field's own, which state may still trail.
           onSubmitEditing={event => submitText(event.nativeEvent.text)}
         />
-      </View>
+      </TapBarrier>
       <View className="flex-1">
         <Layer isShown={hasQuery} className={`gap-3 ${directionClass}`}>
           <SuggestionRow
@@ -141,7 +130,8 @@ export function SearchPanel({
             <AppRow
               key={launchCount}
               isCompact={isCompact}
-              onSelect={handleSelectProvider}
+              getText={getText}
+              runLaunch={runLaunch}
             />
           </View>
         </Layer>
@@ -153,12 +143,11 @@ export function SearchPanel({
           />
         )}
       </View>
-      {sheetShortcut && (
+      {selection && (
         <ShortcutSheet
-          shortcut={sheetShortcut}
-          query={text}
+          {...selection}
           runLaunch={runLaunch}
-          onClose={() => setSheetShortcut(null)}
+          onClose={() => setSelection(undefined)}
         />
       )}
     </View>

@@ -4,7 +4,6 @@ import { GLYPHS } from '../../../components/glyphs';
 import { Sheet, SheetAction } from '../../../components/Sheet';
 import { ShortcutSummary } from '../../../components/ShortcutSummary';
 import { t } from '../../../i18n';
-import type { Shortcut } from '../../../model/shortcut';
 import type { UsageTable } from '../../../model/usage';
 import { summarizeUsage } from '../../../search';
 import { useAppSelector } from '../../../store/hooks';
@@ -12,6 +11,7 @@ import { launch } from '../../../store/search/launch';
 import { useAppActions } from '../hooks/useAppActions';
 import type { RunLaunch } from '../hooks/useLaunch';
 import { useSheetActions } from '../hooks/useSheetActions';
+import type { ShortcutSelection } from '../result-row';
 
 function describeUsage(usage: UsageTable, id: string): string {
   const summary = summarizeUsage(usage, id);
@@ -24,10 +24,7 @@ function describeUsage(usage: UsageTable, id: string): string {
     : t('search.sheet.openedWith', { count, query });
 }
 
-interface ShortcutSheetProps {
-  shortcut: Shortcut;
-  /** The text that found the shortcut, for the ranking to learn. */
-  query: string;
+interface ShortcutSheetProps extends ShortcutSelection {
   runLaunch: RunLaunch;
   onClose: () => void;
 }

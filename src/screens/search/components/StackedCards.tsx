@@ -1,5 +1,6 @@
 import React, { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { TapBarrier } from './TapBarrier';
 
 interface StackedCardsProps {
   /** Stacks the cards upwards from an input at the bottom. */
@@ -12,6 +13,7 @@ export function StackedCards({
   children,
 }: StackedCardsProps): React.JSX.Element {
   const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const directionClass = isReversed ? 'flex-col-reverse' : 'flex-col';
 
   function handleResize(): void {
     if (isReversed) {
@@ -27,9 +29,11 @@ export function StackedCards({
         showsVerticalScrollIndicator={false}
         onLayout={handleResize}
         onContentSizeChange={handleResize}
-        contentContainerClassName={`grow gap-3 ${isReversed ? 'flex-col-reverse' : 'flex-col'}`}
+        contentContainerClassName={`grow ${directionClass}`}
       >
-        {children}
+        <TapBarrier className={`gap-3 ${directionClass}`}>
+          {children}
+        </TapBarrier>
       </ScrollView>
     </View>
   );

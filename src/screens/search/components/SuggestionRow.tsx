@@ -1,7 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import React from 'react';
-import { View } from 'react-native';
 import { canSendQuery } from '../../../app-search/suggestion-privacy';
 import { ChipRow } from '../../../components/Chip';
 import { t } from '../../../i18n';
@@ -10,6 +9,7 @@ import { useSuggestionConsent } from '../../search-apps/hooks/useSuggestionConse
 import { useIsOnline } from '../hooks/useIsOnline';
 import { SplitChip } from './SplitChip';
 import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
+import { TapBarrier } from './TapBarrier';
 
 interface SuggestionRowProps extends SuggestionChipsProps {
   /** False for text that another app handed in. */
@@ -30,7 +30,7 @@ export function SuggestionRow({
   }
 
   return (
-    <View testID="suggestion-row" className="-my-1.5 h-12">
+    <TapBarrier testID="suggestion-row" className="-my-1.5 h-12">
       {isOnline && isOn && isEdited && canSendQuery(chipProps.query) && (
         <SuggestionChips {...chipProps} />
       )}
@@ -49,6 +49,6 @@ export function SuggestionRow({
           />
         </ChipRow>
       )}
-    </View>
+    </TapBarrier>
   );
 }

@@ -4,20 +4,23 @@ import type { TextInputHandle } from '../../../components/TextField';
 import { runOnEachOpening } from '../../../store/foreground';
 import { useServices } from '../../../store/hooks';
 
-/** Focuses the input and shows the keyboard on every opening; `autoFocus` does it once. */
-export function useInputFocus(): RefObject<TextInputHandle | null> {
+interface InputFocus {
+  inputRef: RefObject<TextInputHandle | null>;
+  /** Focuses the input and shows the keyboard. */
+  focusInput: () => void;
+}
+
+/** Calls `focusInput` on every opening; `autoFocus` acts only once. */
+export function useInputFocus(): InputFocus {
   const { host } = useServices();
   const inputRef = useRef<TextInputHandle>(null);
+  const focusInput = useCallback(() => {
+    inputRef.current?.focus();
+    host.showKeyboard();
+  }, [host]);
 
   useFocusEffect(
-    useCallback(
-      () =>
-        runOnEachOpening(host, () => {
-          inputRef.current?.focus();
-          host.showKeyboard();
-        }),
-      [host],
-    ),
+    useCallback(() => runOnEachOpening(host, focusInput), [host, focusInput]),
   );
-  return inputRef;
+  return { inputRef, focusInput };
 }

@@ -1,5 +1,6 @@
 import {
   formatScope,
+  outranksScope,
   parseScope,
   type QueryScope,
 } from '../../../app-search/query-scope';
@@ -13,7 +14,11 @@ import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector } from '../../../store/hooks';
 import { launch } from '../../../store/search/launch';
 import { useSearchIndex } from '../../../store/search/useSearchIndex';
-import { createButtons, type ResultRow } from '../result-row';
+import {
+  createButtons,
+  type ResultRow,
+  type ShortcutSelection,
+} from '../result-row';
 import { useAnswerRow } from './useAnswerRow';
 import type { RunLaunch } from './useLaunch';
 
@@ -21,7 +26,7 @@ interface RowHandlers {
   runLaunch: RunLaunch;
   /** Replaces the typed text, and focuses the field so that typing goes on. */
   onFill: (text: string) => void;
-  onOpenSheet: (shortcut: Shortcut) => void;
+  onOpenSheet: (selection: ShortcutSelection) => void;
 }
 
 interface RowFactories {
@@ -68,7 +73,7 @@ export function useResultRows({
         ...listScopeButtons(shortcut),
       ],
       onPress: () => openTarget(shortcut.target),
-      onLongPress: () => onOpenSheet(shortcut),
+      onLongPress: () => onOpenSheet({ shortcut, query: text }),
     };
   }
 
@@ -114,11 +119,10 @@ export function useResultRows({
       const queryResults = index
         .search(scope.query)
         .filter(({ item }) => !listedIds.has(item.id));
-      return [
-        createScopeRow(scope),
-        ...rows,
-        ...createRows(queryResults, scope.query),
-      ];
+      const isOutranked =
+        results.length > 0 && outranksScope(results[0].item, text, scope);
+      rows.splice(isOutranked ? 1 : 0, 0, createScopeRow(scope));
+      return [...rows, ...createRows(queryResults, scope.query)];
     }
     const answer = findAnswerRow(text, results[0]?.item);
     if (answer) {

@@ -22,9 +22,9 @@ import {
   pinChanged,
   visibilityChanged,
 } from '../../../store/search/customizations-slice';
-import { deleteShortcut } from '../../../store/search/delete-shortcut';
 import { selectPinnedIds } from '../../../store/search/ranking-selectors';
 import { usageReset, usageRestored } from '../../../store/search/usage-slice';
+import { useDeleteShortcut } from './useDeleteShortcut';
 
 export interface SheetEntry {
   icon: LucideIcon;
@@ -39,6 +39,7 @@ export function useSheetActions(shortcut: Shortcut): SheetEntry[] {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
+  const handleDelete = useDeleteShortcut(shortcut);
   const { homeScreen } = useServices();
   const pinnedIds = useAppSelector(selectPinnedIds);
   const usage = useAppSelector(state => state.usage);
@@ -68,13 +69,6 @@ export function useSheetActions(shortcut: Shortcut): SheetEntry[] {
     dispatch(visibilityChanged({ id, isHidden: true }));
     offerUndo(t('search.sheet.hidden', { title }), () =>
       dispatch(visibilityChanged({ id, isHidden: false })),
-    );
-  }
-
-  function handleDelete(): void {
-    offerUndo(
-      t('search.sheet.deleted', { title }),
-      dispatch(deleteShortcut(id)),
     );
   }
 

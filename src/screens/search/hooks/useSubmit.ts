@@ -8,8 +8,8 @@ import type { RunLaunch } from './useLaunch';
 
 /**
  * Returns the handler of Enter: it opens the first row, and else searches the
- * default provider. Without a row it waits for the index, so that a contact's
- * name typed during start-up is not sent to the web.
+ * default provider. Without a row it waits for one or for the whole index, so
+ * that a contact's name typed during start-up is not sent to the web.
  */
 export function useSubmit(
   currentText: string,
@@ -31,13 +31,12 @@ export function useSubmit(
     }
   }
 
+  // Each source that finishes indexing causes a render.
   useEffect(() => {
     const pendingText = pendingTextRef.current;
-    if (pendingText !== null && !isIndexing) {
-      pendingTextRef.current = null;
-      if (pendingText === currentText) {
-        submitText(pendingText);
-      }
+    pendingTextRef.current = null;
+    if (pendingText === currentText) {
+      submitText(pendingText);
     }
   });
 
