@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { LaunchShortcutScreen } from '../screens/entry/LaunchShortcutScreen';
 import { OverlayScreen } from '../screens/search/OverlayScreen';
 import { TrialReminder } from '../screens/unlock/TrialReminder';
 import { TRANSIENT_ROUTE_NAMES } from './entry-routes';
@@ -50,6 +51,7 @@ export function RootNavigator(): React.JSX.Element | null {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Overlay" component={OverlayScreen} />
+        <Stack.Screen name="LaunchShortcut" component={LaunchShortcutScreen} />
         {Object.entries(LAZY_STACK_SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}

@@ -1,6 +1,9 @@
 import { type ComponentType, lazy } from 'react';
 
-/** Only search is evaluated at start; each other screen is when it first shows. */
+/**
+ * Evaluates a screen when it first shows. Search and `LaunchShortcut` are not
+ * lazy: React keeps a Suspense fallback on screen for 300 ms.
+ */
 function createLazyScreen(load: () => Promise<ComponentType>): ComponentType {
   return lazy(async () => ({ default: await load() }));
 }
@@ -25,11 +28,6 @@ export const LAZY_STACK_SCREENS = {
   Onboarding: createLazyScreen(
     async () =>
       (await import('../screens/onboarding/OnboardingScreen')).OnboardingScreen,
-  ),
-  LaunchShortcut: createLazyScreen(
-    async () =>
-      (await import('../screens/entry/LaunchShortcutScreen'))
-        .LaunchShortcutScreen,
   ),
   PickShortcut: createLazyScreen(
     async () =>

@@ -14,7 +14,8 @@ export const crash = {
     'Nothing else: no error messages, searches, contacts, files or identifiers.',
   recovery: {
     title: 'Something went wrong',
-    message: 'Keyhop could not show this screen. Your data is safe.',
+    message:
+      'Keyhop could not show this screen, but everything you saved is safe.',
     action: 'Back to search',
   },
 } as const;

@@ -15,8 +15,8 @@ const SAVE_TIMEOUT_MS = 250;
 
 async function waitForSave(save: Promise<unknown>): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise(resolve => {
-    timer = setTimeout(resolve, SAVE_TIMEOUT_MS);
+  const timeout = new Promise<void>(resolve => {
+    timer = setTimeout(() => resolve(), SAVE_TIMEOUT_MS);
   });
   await Promise.race([save, timeout]);
   clearTimeout(timer);
