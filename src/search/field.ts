@@ -12,7 +12,7 @@ const MAX_FIELD_LENGTH = 512;
 /** In a longer field, initials that skip words are mostly accidents. */
 const MAX_SHORT_FIELD_WORD_COUNT = 5;
 
-export type FieldRole = 'title' | 'digraphTitle' | 'keyword';
+type FieldRole = 'title' | 'digraphTitle' | 'keyword';
 
 /** A title or a keyword, prepared for matching. */
 export interface Field extends FoldedText {

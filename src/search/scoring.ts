@@ -37,7 +37,7 @@ export interface RankingSignals {
   isPinned: boolean;
 }
 
-export type Scorer = (
+type Scorer = (
   signals: RankingSignals,
   kind: MatchKind,
   isAtStart: boolean,

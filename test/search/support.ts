@@ -66,7 +66,7 @@ export async function rankItems(
   return searchIds(await createIndex({ app: inputs }), query, overrides);
 }
 
-export interface LaunchInput {
+interface LaunchInput {
   id: string;
   query: string;
   count?: number;
