@@ -13,6 +13,7 @@ test.each([
 test.each([
   '', 'call +1', 'call 415 55', 'mum 07', '٠١٢٣', '１２３', 'bella@', 'bella.o', 'bella_o',
   'http', 'https:', 'www', 'example.', 'see example.com/a', 'mailto:b', '192.168',
+  'localhost/admin', 'tel 415\u2013555', '\u202A415',
   '15% o', '15% of 80', '3 x 4', 'sqrt(', '2*pi', '5 km in', '70f to c', 'a'.repeat(201),
 ])('"%s" stays on the phone', query => {
   expect(canSendQuery(query)).toBe(false);

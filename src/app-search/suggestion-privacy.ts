@@ -12,7 +12,7 @@ const PRIVATE_TEXT_PATTERNS = [
   // An e-mail address, or a user name that may become one.
   /[@_]/,
   // A URL or address: a scheme, "www", or a dot or colon within a word.
-  /^(?:https?|www)$|[^\s\d][.:](?:\S|$)|\S\.[^\s\d]/,
+  /^(?:https?|www)$|^localhost\b|[^\s\d][.:](?:\S|$)|\S\.[^\s\d]/,
   // A calculation among words: an operator after a digit, or a function call.
   /\d\s*[-+*/×÷−^=x]\s*(?:[\d(]|pi\b|$)|\d\s*%|[a-z]\(|(?:pi|π)\s*[-+*/×÷^]|^sqrt\b/,
   // A unit conversion.

@@ -11,7 +11,7 @@ export const appSearch = {
     decline: 'No suggestions',
     consentTitle: 'Show web suggestions?',
     consentMessage:
-      'What you type, which may be a name, is sent to a suggestion service. It goes through Keyhop’s server, which hides who you are and keeps no log of it.\n\nText that looks like a phone number, e-mail address, link or calculation stays on this phone.',
+      'What you type, which may be a name, is sent to a suggestion service. Keyhop’s server hides who you are and logs none of it.\n\nPhone numbers, e-mail addresses, links and calculations are not sent.',
     consentConfirm: 'Turn on',
     consentCancel: 'No thanks',
     settingsTitle: 'Suggestions',
@@ -47,11 +47,11 @@ export const appSearch = {
     templatePlaceholder: 'https://example.com/search?q={q}',
     templateHint:
       'Search on the site, copy the link, and put {q} where your words were.',
-    keywordsHint: 'Type one, then a space, to search here.',
+    keywordsHint: 'In Search, type a keyword, a space and your words.',
     installed: 'Opens in the app',
     notInstalled: 'Not installed, so it opens in your browser',
     test: 'Test',
-    testHint: 'Test searches for “{{query}}”.',
+    testHint: 'The Test button searches for “{{query}}”.',
     testQuery: 'coffee & cake',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'Its recent searches are deleted too.',

@@ -7,6 +7,7 @@ export const search = {
     'Initials work too. What you open shows up here, and a long press pins it.',
   noResultsTitle: 'No results',
   noResultsMessage: 'Nothing on this phone matches. Search in an app.',
+  noResultsHint: 'Search in an app',
   indexing: 'Still reading what is on this phone…',
   sheet: {
     neverOpened: 'Not opened from Keyhop yet',

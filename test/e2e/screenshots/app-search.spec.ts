@@ -1,21 +1,13 @@
-import type { Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../../src/model/settings';
-import { captureScreen, expect } from '../support';
+import {
+  captureScreen,
+  expect,
+  getSearchField,
+  openSettings,
+  pressButton,
+} from '../support';
 
 const slices = { settings: { ...DEFAULT_SETTINGS, suggestionsOn: true } };
-
-function typeQuery(page: Page, text: string) {
-  return page.getByLabel('Search apps, people, anything').fill(text);
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function openSettings(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, title);
-}
 
 function captureQuery(
   name: string,
@@ -26,7 +18,7 @@ function captureQuery(
   captureScreen(
     name,
     async page => {
-      await typeQuery(page, query);
+      await getSearchField(page).fill(query);
       await expect(page.getByText(expectedText).first()).toBeVisible();
       await expect(page.getByTestId('app-row')).toBeInViewport({ ratio: 1 });
     },
@@ -50,8 +42,27 @@ captureQuery('answer-phone', '212 555 0100', 'Call 212 555 0100', {
   parameters: { entry: 'overlay', keyboard: 1 },
 });
 
+captureQuery('app-search-no-results', 'lofi hip', 'No results', {
+  slices,
+  parameters: { keyboard: 1 },
+});
+captureQuery('overlay-no-results', 'lofi hip', 'No results', {
+  slices,
+  parameters: { entry: 'overlay', keyboard: 1 },
+});
+
+captureScreen(
+  'answer-copied',
+  async page => {
+    await getSearchField(page).fill('15% of 80');
+    await pressButton(page, 'Copy 12');
+    await expect(page.getByText('Copied 12')).toBeVisible();
+  },
+  { parameters: { entry: 'overlay', keyboard: 1 } },
+);
+
 captureScreen('app-search-consent', async page => {
-  await typeQuery(page, 'lofi');
+  await getSearchField(page).fill('lofi');
   await pressButton(page, 'Turn on suggestions');
   await expect(page.getByText('Show web suggestions?')).toBeVisible();
 });
@@ -70,7 +81,7 @@ captureScreen('search-apps-not-installed', async page => {
 
 captureScreen('search-apps-default', async page => {
   await openSettings(page, 'Search in apps');
-  await pressButton(page, 'Enter uses it');
+  await pressButton(page, /Enter uses it/);
   await expect(page.getByRole('radio', { name: 'Google' })).toBeInViewport();
 });
 
@@ -106,7 +117,7 @@ captureScreen('recent-searches', async (page, { phone }) => {
     ['sunday brunch with outdoor seating near the river', 'Maps'],
     ['bossa nova', 'Spotify'],
   ]) {
-    await typeQuery(page, query);
+    await getSearchField(page).fill(query);
     await pressButton(page, `Search in ${name}`);
     await expect(page.getByTestId('app-row')).toBeHidden();
     await phone.advanceClock(3 * 24 * 60 * 60 * 1000);

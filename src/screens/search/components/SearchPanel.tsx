@@ -16,6 +16,7 @@ import { Layer } from './Layer';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { ShortcutSheet } from './ShortcutSheet';
+import { StackedCards } from './StackedCards';
 import { StartView } from './StartView';
 import { SuggestionRow } from './SuggestionRow';
 import { TapBarrier } from './TapBarrier';
@@ -124,7 +125,9 @@ export function SearchPanel({
             <View className="flex-1">
               <ResultList query={text} rows={rows} isReversed={isReversed} />
               {hasQuery && rows.length === 0 && (
-                <NoResults isReversed={isReversed} />
+                <StackedCards isReversed={isReversed}>
+                  <NoResults isCompact={isCompact} />
+                </StackedCards>
               )}
             </View>
             <AppRow
