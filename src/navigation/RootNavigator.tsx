@@ -12,7 +12,6 @@ import { TrialReminder } from '../screens/unlock/TrialReminder';
 import { TRANSIENT_ROUTE_NAMES } from './entry-routes';
 import { LAZY_STACK_SCREENS } from './lazy-screens';
 import type { RootRoutes } from './routes';
-import { renderScreenLayout } from './screen-layout';
 import { TabNavigator } from './TabNavigator';
 import { useEntryRequests } from './useEntryRequests';
 
@@ -39,7 +38,6 @@ export function RootNavigator(): React.JSX.Element | null {
       initialState={{ index: initialRoutes.length - 1, routes: initialRoutes }}
     >
       <Stack.Navigator
-        screenLayout={renderScreenLayout}
         screenOptions={({ route }) => ({
           headerShown: false,
           // A slide stays opaque; a fade would show the wallpaper through the window.

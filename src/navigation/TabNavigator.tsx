@@ -6,7 +6,6 @@ import React from 'react';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { LAZY_TAB_SCREENS } from './lazy-screens';
 import type { TabRoutes } from './routes';
-import { renderScreenLayout } from './screen-layout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -17,11 +16,7 @@ function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
 
 export function TabNavigator(): React.JSX.Element {
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Search" component={SearchScreen} />
       {Object.entries(LAZY_TAB_SCREENS).map(([name, screen]) => (
         <Tab.Screen

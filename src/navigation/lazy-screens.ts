@@ -1,12 +1,4 @@
-import { type ComponentType, lazy } from 'react';
-
-/**
- * Evaluates a screen when it first shows. Search and `LaunchShortcut` are not
- * lazy: React keeps a Suspense fallback on screen for 300 ms.
- */
-function createLazyScreen(load: () => Promise<ComponentType>): ComponentType {
-  return lazy(async () => ({ default: await load() }));
-}
+import { createLazyScreen } from './create-lazy-screen';
 
 export const LAZY_TAB_SCREENS = {
   Shortcuts: createLazyScreen(
