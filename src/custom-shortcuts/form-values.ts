@@ -18,7 +18,7 @@ export interface DetailValues {
 
 export type AppSelection = Omit<AppTarget, 'type'>;
 
-export interface ExtraValues {
+interface ExtraValues {
   key: string;
   type: IntentExtra['type'];
   value: string;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import React from 'react';
+import React, { useRef } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { formatKeywords, parseKeywords } from '../../components/KeywordField';
@@ -15,6 +15,10 @@ import { normalizeTitle } from '../../model/shortcut-title';
 import { selectOverride } from '../../store/custom-shortcuts/custom-shortcut-selectors';
 import { saveOverride } from '../../store/custom-shortcuts/save-shortcut';
 import { useAppSelector } from '../../store/hooks';
+import {
+  FormScrollView,
+  type ScrollViewHandle,
+} from './components/FormScrollView';
 import { RemovalBanner } from './components/RemovalBanner';
 import { useSaveAndClose } from './hooks/useSaveAndClose';
 import { DetailsSection } from './sections/DetailsSection';
@@ -65,6 +69,7 @@ export function OverrideEditor({
     resolver: zodResolver(createDetailsSchema(original.title)),
   });
   const saveAndClose = useSaveAndClose(useDiscardGuard(form.formState.isDirty));
+  const scrollRef = useRef<ScrollViewHandle>(null);
   const changes = useWatch({
     control: form.control,
     compute: (values: DetailValues) => toOverride(original, values),
@@ -80,6 +85,7 @@ export function OverrideEditor({
     <FormProvider {...form}>
       <Screen
         title={t('shortcuts.editor.editTitle')}
+        isScrollable={false}
         footer={
           <Button
             label={t('common.save')}
@@ -88,32 +94,34 @@ export function OverrideEditor({
           />
         }
       >
-        {isAbsent && (
-          <RemovalBanner message={t('shortcuts.editor.absentMessage')} />
-        )}
-        <PreviewSection
-          shortcut={original}
-          defaultIconLabel={t('shortcuts.icon.original')}
-        />
-        <DetailsSection
-          nameHint={
-            isRenamed
-              ? t('shortcuts.editor.originalName', { title: original.title })
-              : undefined
-          }
-        />
-        {canReset && (
-          <Button
-            variant="text"
-            size="small"
-            icon={RotateCcw}
-            label={t('shortcuts.editor.reset')}
-            onPress={() =>
-              form.reset(toValues(original), { keepDefaultValues: true })
+        <FormScrollView scrollRef={scrollRef}>
+          {isAbsent && (
+            <RemovalBanner message={t('shortcuts.editor.absentMessage')} />
+          )}
+          <PreviewSection
+            shortcut={original}
+            defaultIconLabel={t('shortcuts.icon.original')}
+          />
+          <DetailsSection
+            nameHint={
+              isRenamed
+                ? t('shortcuts.editor.originalName', { title: original.title })
+                : undefined
             }
           />
-        )}
-        <VisibilitySection id={original.id} />
+          {canReset && (
+            <Button
+              variant="text"
+              size="small"
+              icon={RotateCcw}
+              label={t('shortcuts.editor.reset')}
+              onPress={() =>
+                form.reset(toValues(original), { keepDefaultValues: true })
+              }
+            />
+          )}
+          <VisibilitySection id={original.id} />
+        </FormScrollView>
       </Screen>
     </FormProvider>
   );

@@ -38,7 +38,7 @@ function capture(
   name: string,
   navigate: (page: Page) => Promise<unknown>,
   expectedText: string,
-  options = {},
+  phone = {},
 ) {
   captureScreen(
     name,
@@ -49,7 +49,7 @@ function capture(
         page.getByText(expectedText).filter({ visible: true }).first(),
       ).toBeInViewport();
     },
-    { slices, ...options },
+    { slices, phone },
   );
 }
 
@@ -102,17 +102,6 @@ capture(
     await pressButton(page, 'Save');
   },
   'No app can open this',
-);
-capture(
-  'editor-keyboard',
-  async page => {
-    await pressButton(page, 'New shortcut');
-    await page.getByLabel('Name', { exact: true }).fill('Team wiki');
-    await page.getByLabel('Web address').fill('wiki');
-    await pressButton(page, 'Save');
-  },
-  'Enter a web address',
-  { parameters: { keyboard: 1 } },
 );
 capture(
   'editor-intent',
@@ -177,14 +166,15 @@ capture(
   'Battery usage',
 );
 capture('editor-tasks', openTasks, 'Good night', {
-  phone: { permissions: { tasker: 'granted' } },
+  permissions: { tasker: 'granted' },
 });
 capture('editor-tasks-permission', openTasks, 'Needs permission');
 capture('editor-tasks-missing', openTasks, 'Tasker is not installed', {
-  phone: { apps: [] },
+  apps: [],
 });
 capture('editor-tasks-access', openTasks, 'Allow External Access', {
-  phone: { permissions: { tasker: 'granted' }, isTaskerAccessOn: false },
+  permissions: { tasker: 'granted' },
+  isTaskerAccessOn: false,
 });
 capture(
   'editor-app-shortcuts',
@@ -204,3 +194,16 @@ captureScreen('editor-removed', async (page, { phone }) => {
   await phone.update({ apps: [] });
   await expect(page.getByText('This shortcut is gone')).toBeInViewport();
 });
+
+captureScreen(
+  'editor-keyboard',
+  async page => {
+    await page.getByLabel('Web address').fill('wiki');
+    await page.getByLabel('Web address').blur();
+    await pressButton(page, 'Save');
+    await expect(page.getByText('Enter a web address')).toBeInViewport({
+      ratio: 1,
+    });
+  },
+  { parameters: { entry: 'share', keyboard: 1 } },
+);

@@ -4,6 +4,7 @@ import {
   useController,
   useFormContext,
 } from 'react-hook-form';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   TextField,
   type TextInputHandle,
@@ -37,12 +38,16 @@ export function FormTextField({
   const { field, fieldState } = useController({ control, name });
   const inputRef = useRef<TextInputHandle>(null);
   const scrollToInput = useScrollToInput();
+  const message = fieldState.error?.message ?? error;
+  const hasError = message !== undefined;
+  // The keyboard opens after the error has taken the focus, and covers it again.
+  const bottomInset = useSafeAreaInsets().bottom;
 
   useEffect(() => {
-    if (fieldState.invalid && inputRef.current?.isFocused()) {
+    if (hasError && inputRef.current?.isFocused()) {
       scrollToInput(inputRef.current);
     }
-  }, [fieldState.invalid, scrollToInput]);
+  }, [bottomInset, hasError, scrollToInput]);
 
   function handleChangeText(text: string): void {
     field.onChange(text);
@@ -61,7 +66,7 @@ export function FormTextField({
         field.ref(input);
       }}
       value={field.value}
-      error={fieldState.error?.message ?? error}
+      error={message}
       onChangeText={handleChangeText}
       onBlur={field.onBlur}
     />

@@ -62,6 +62,7 @@ const ManagedRow = memo(function ManagedRowContent({
 
   return (
     <ShortcutRow
+      isSourceKnown
       shortcut={{ ...shortcut, subtitle: getSubtitle(shortcut) }}
       onPress={() => navigation.navigate('ShortcutEditor', { shortcutId: id })}
       trailing={
