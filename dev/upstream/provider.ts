@@ -16,7 +16,7 @@ export interface IssuedTokens {
   scope: string;
 }
 
-export type GrantType = 'authorization_code' | 'refresh_token';
+type GrantType = 'authorization_code' | 'refresh_token';
 
 /** What distinguishes one vendor's OAuth server and API from the others. */
 export interface StandInProvider {

@@ -10,7 +10,7 @@ const COLOR_CLASSES = {
   danger: { surface: 'bg-danger-soft', dot: 'bg-danger' },
 };
 
-export type StatusColor = keyof typeof COLOR_CLASSES;
+type StatusColor = keyof typeof COLOR_CLASSES;
 
 interface StatusPillProps {
   label: string;

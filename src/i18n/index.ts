@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs for `count`.
 import 'intl-pluralrules';
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { answers } from './en/answers';
 import { appSearch } from './en/app-search';
 import { appearance } from './en/appearance';
@@ -46,5 +46,4 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export type TranslationKey = ParseKeys;
 export const t = i18n.t;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const intentExtraSchema = z.discriminatedUnion('type', [
+const intentExtraSchema = z.discriminatedUnion('type', [
   z.object({ key: z.string(), type: z.literal('string'), value: z.string() }),
   z.object({ key: z.string(), type: z.literal('boolean'), value: z.boolean() }),
   z.object({ key: z.string(), type: z.literal('int'), value: z.int32() }),

@@ -58,7 +58,7 @@ export const customShortcutSchema = z.object({
 export type CustomShortcut = z.infer<typeof customShortcutSchema>;
 
 /** The user's changes to a shortcut that another source owns. */
-export const shortcutOverrideSchema = z.object({
+const shortcutOverrideSchema = z.object({
   id: z.string(),
   title: z.string().optional(),
   keywords: z.array(z.string()).optional(),

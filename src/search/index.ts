@@ -2,12 +2,10 @@ export { normalizeText } from './normalization';
 export { MAX_QUERY_LENGTH } from './query';
 export { SearchIndex } from './search-index';
 export type {
-  MatchingOptions,
   RankingContext,
   SearchItem,
   SearchResult,
   SystemUsage,
-  TextRange,
 } from './types';
 export {
   countUsedItems,

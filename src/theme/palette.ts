@@ -7,7 +7,7 @@ import type { TintName } from '../model/icon';
 import { DEFAULT_THEME } from '../model/theme';
 
 /** A colour for text or icons, and a background on which it is legible. */
-export interface ColorPair {
+interface ColorPair {
   strong: string;
   soft: string;
 }
