@@ -43,6 +43,8 @@ export function ShortcutRow({
   return (
     <View
       testID={isEnterTarget ? 'enter-target' : undefined}
+      // A tap that just misses a button would close the overlay as a tap outside.
+      onStartShouldSetResponder={() => true}
       className={`flex-row items-center ${isEnterTarget ? 'bg-primary-soft' : 'bg-card'} ${hasButtons ? 'pr-2' : ''}`}
     >
       <Touchable

@@ -16,20 +16,26 @@ export interface ToastContent {
 }
 
 interface ToastProps extends ToastContent {
+  /** The parent's edge at which it sits. Without one, the parent is the window. */
+  edge?: 'top' | 'bottom';
   onDismiss: () => void;
 }
 
 export function Toast({
   message,
   action,
+  edge,
   onDismiss,
 }: ToastProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
+  const offset = edge ? 0 : insets.bottom + BOTTOM_OFFSET;
   return (
     <View
       testID="toast"
+      // A tap on the message would close the overlay as a tap outside.
+      onStartShouldSetResponder={() => true}
       className="absolute inset-x-3 flex-row items-center rounded-card border border-outline bg-control py-1 pl-4 pr-1 shadow-lg shadow-black/25"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ [edge ?? 'bottom']: offset }}
     >
       <AppText
         role="alert"

@@ -83,6 +83,21 @@ test("a tap that misses the overlay's controls does not close it", async ({
   expect(await phone.getState('isClosed')).toBe(false);
 });
 
+for (const entry of ['tabs', 'overlay']) {
+  test(`a toast leaves the app row free in the ${entry}`, async ({
+    page,
+    openApp,
+  }) => {
+    await openApp({ parameters: { entry } });
+    await getSearchField(page).fill('6*7');
+    await pressButton(page, 'Copy 42');
+
+    const toast = await page.getByTestId('toast').boundingBox();
+    const appRow = await page.getByTestId('app-row').boundingBox();
+    expect(toast.y + toast.height).toBeLessThanOrEqual(appRow.y);
+  });
+}
+
 test('dragging a pin changes the order', async ({ page, openApp }) => {
   await openApp();
   for (const title of ['Spotify', 'Firefox']) {

@@ -55,7 +55,7 @@ captureScreen(
   'answer-copied',
   async page => {
     await getSearchField(page).fill('15% of 80');
-    await pressButton(page, 'Copy 12');
+    await getSearchField(page).press('Enter');
     await expect(page.getByText('Copied 12')).toBeVisible();
   },
   { parameters: { entry: 'overlay', keyboard: 1 } },

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { parseScope } from '../../../app-search/query-scope';
 import { SearchField } from '../../../components/SearchField';
+import { ToastSlot } from '../../../components/ToastProvider';
 import { t } from '../../../i18n';
 import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
 import { useAppSelector, useServices } from '../../../store/hooks';
@@ -35,6 +37,7 @@ export function SearchPanel({
   initialText = '',
 }: SearchPanelProps): React.JSX.Element {
   const { host } = useServices();
+  const isFocused = useIsFocused();
   const { inputRef, focusInput } = useInputFocus();
   const providers = useAppSelector(selectEnabledProviders);
   const isReversed = useAppSelector(
@@ -128,6 +131,9 @@ export function SearchPanel({
                 <StackedCards isReversed={isReversed}>
                   <NoResults isCompact={isCompact} />
                 </StackedCards>
+              )}
+              {hasQuery && isFocused && (
+                <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
               )}
             </View>
             <AppRow
