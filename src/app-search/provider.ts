@@ -2,7 +2,7 @@ import type { Icon } from '../model/icon';
 import type { SuggestionRequest } from '../services/backend';
 
 /** How an app prefers to receive a query: `ACTION_VIEW`, `ACTION_SEARCH` or `ACTION_SEND`. */
-export type LaunchMode = 'link' | 'search_intent' | 'shared_text';
+type LaunchMode = 'link' | 'search_intent' | 'shared_text';
 
 /** The fields that decide which intents a query becomes. */
 export interface ProviderEndpoint {
