@@ -16,6 +16,8 @@ export function Card({
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
+  /** Keeps its size and its views, and shows nothing. */
+  isBlank?: boolean;
   children: React.ReactNode;
 }
 
@@ -23,11 +25,13 @@ interface CardSegmentProps {
 export function CardSegment({
   isFirst,
   isLast,
+  isBlank = false,
   children,
 }: CardSegmentProps): React.JSX.Element {
   return (
     <View
-      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
+      aria-hidden={isBlank}
+      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''} ${isBlank ? 'invisible' : ''}`}
     >
       {children}
     </View>

@@ -12,7 +12,7 @@ export function Touchable({
     <Pressable
       role="button"
       android_ripple={RIPPLE}
-      className={`overflow-hidden active:opacity-80 ${className}`}
+      className={`native:overflow-hidden active:opacity-80 ${className}`}
       {...pressableProps}
     />
   );

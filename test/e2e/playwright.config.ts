@@ -35,6 +35,6 @@ export default defineConfig({
       testDir: './screenshots',
       use: { deviceScaleFactor: 2 },
     },
-    { name: 'bench', testDir: '../../bench/app', timeout: 600_000 },
+    { name: 'bench', testDir: '../../bench/app', timeout: 240_000 },
   ],
 });

@@ -4,18 +4,27 @@ import type { FakePhone } from '../../../test/fakes';
 const KEYBOARD_HEIGHT = 280;
 const KEY_ROWS = ['1234567890', 'qwertyuiop', 'asdfghjkl', 'zxcvbnm⌫', ', .'];
 
+function isTextField(target: EventTarget | null): boolean {
+  return target instanceof Element && target.matches(':read-write');
+}
+
 /** Raises the keyboard while a text field has the focus. */
 export function attachKeyboard(phone: FakePhone): void {
   function updateHeight(focusedElement: EventTarget | null): void {
-    const isTyping =
-      focusedElement instanceof Element &&
-      focusedElement.matches(':read-write');
-    phone.update({ keyboardHeight: isTyping ? KEYBOARD_HEIGHT : 0 });
+    phone.update({
+      keyboardHeight: isTextField(focusedElement) ? KEYBOARD_HEIGHT : 0,
+    });
   }
   document.addEventListener('focusin', event => updateHeight(event.target));
   document.addEventListener('focusout', event =>
     updateHeight(event.relatedTarget),
   );
+  // On Android, a press on a button leaves the focus, and so the layout, as it is.
+  document.addEventListener('mousedown', event => {
+    if (!isTextField(event.target)) {
+      event.preventDefault();
+    }
+  });
 }
 
 function typeKey(key: string): void {
@@ -24,12 +33,7 @@ function typeKey(key: string): void {
 
 export function Keyboard({ height }: { height: number }): ReactElement {
   return (
-    <div
-      className="keyboard"
-      aria-hidden
-      style={{ height }}
-      onMouseDown={event => event.preventDefault()}
-    >
+    <div className="keyboard" aria-hidden style={{ height }}>
       {KEY_ROWS.map(row => (
         <div key={row}>
           {[...row].map(key => (

@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, { useDeferredValue, useEffect, useRef } from 'react';
+import React, {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { ShortcutRow } from '../../../components/ShortcutRow';
@@ -7,6 +13,10 @@ import type { ResultRow } from '../result-row';
 import { Layer } from './Layer';
 
 const SCREENFUL_ROW_COUNT = 12;
+/** The rows that fit above a keyboard. The rest follow in a render that typing interrupts. */
+const URGENT_ROW_COUNT = 6;
+/** Rows outside the viewport are drawn only once the user scrolls, up to this many dp. */
+const SCROLL_DRAW_DISTANCE = 250;
 
 /** The first layout takes one pass, instead of one for each two rows. */
 const LIST_OVERRIDES = { initialDrawBatchSize: SCREENFUL_ROW_COUNT };
@@ -29,6 +39,25 @@ const BLANK_ROW: ResultRow = {
 /** Mounting a screenful of rows takes twice as long as filling them, so hidden ones wait. */
 const BLANK_ROWS = Array<ResultRow>(SCREENFUL_ROW_COUNT).fill(BLANK_ROW);
 
+interface ResultCellProps {
+  row: ResultRow;
+  isEnterTarget: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+const ResultCell = memo(function ResultCellContent({
+  row,
+  isEnterTarget,
+  ...position
+}: ResultCellProps): React.JSX.Element {
+  return (
+    <CardSegment {...position} isBlank={row === BLANK_ROW}>
+      <ShortcutRow {...row} isEnterTarget={isEnterTarget} />
+    </CardSegment>
+  );
+});
+
 interface ResultListProps {
   query: string;
   rows: readonly ResultRow[];
@@ -49,6 +78,11 @@ export function ResultList({
   }, [query]);
   // Deferred, so that the screen's first paint does not wait for them.
   const blankRows = useDeferredValue(BLANK_ROWS, []);
+  const deferredRows = useDeferredValue(rows);
+  const currentRows = rows.map((row, index) =>
+    index < URGENT_ROW_COUNT ? row : (deferredRows[index] ?? BLANK_ROW),
+  );
+  const [scrolledQuery, setScrolledQuery] = useState<string>();
   const hasRows = rows.length > 0;
   const [topIndex, bottomIndex] = isReversed
     ? [rows.length - 1, 0]
@@ -59,22 +93,23 @@ export function ResultList({
       <View className="mx-3 flex-1 overflow-hidden rounded-card">
         <FlashList
           ref={listRef}
-          data={hasRows ? rows : blankRows}
+          data={hasRows ? currentRows : blankRows}
           inverted={isReversed}
           // Rows are keyed by rank, so a keystroke updates views and mounts none.
           keyExtractor={(_row, index) => String(index)}
           maintainVisibleContentPosition={{ disabled: true }}
-          drawDistance={64}
+          drawDistance={scrolledQuery === query ? SCROLL_DRAW_DISTANCE : 0}
+          onScrollBeginDrag={() => setScrolledQuery(query)}
           overrideProps={LIST_OVERRIDES}
           keyboardShouldPersistTaps="always"
           showsVerticalScrollIndicator={false}
           renderItem={({ item, index }) => (
-            <CardSegment
+            <ResultCell
+              row={item}
+              isEnterTarget={hasRows && index === 0}
               isFirst={index === topIndex}
               isLast={index === bottomIndex}
-            >
-              <ShortcutRow {...item} isEnterTarget={hasRows && index === 0} />
-            </CardSegment>
+            />
           )}
         />
       </View>

@@ -14,6 +14,7 @@ import { useResultRows } from '../hooks/useResultRows';
 import { useSubmit } from '../hooks/useSubmit';
 import type { ShortcutSelection } from '../result-row';
 import { AppRow } from './AppRow';
+import { Deferred } from './Deferred';
 import { Layer } from './Layer';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
@@ -116,14 +117,17 @@ export function SearchPanel({
       </TapBarrier>
       <View className="flex-1">
         <Layer isShown={hasQuery} className={`gap-3 ${directionClass}`}>
-          <SuggestionRow
-            query={scope?.query ?? text.trim()}
-            scopedProvider={scope?.provider}
-            isEdited={isEdited}
-            isInputBelow={isReversed}
-            runLaunch={runLaunch}
-            onFill={handleFill}
-          />
+          <Deferred>
+            {' '}
+            <SuggestionRow
+              query={scope?.query ?? text.trim()}
+              scopedProvider={scope?.provider}
+              isEdited={isEdited}
+              isInputBelow={isReversed}
+              runLaunch={runLaunch}
+              onFill={handleFill}
+            />
+          </Deferred>
           <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
             <View className="flex-1">
               <ResultList query={text} rows={rows} isReversed={isReversed} />
@@ -135,15 +139,15 @@ export function SearchPanel({
               {hasQuery && isFocused && (
                 <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
               )}
-            </View>
+            </View>{' '}
             <AppRow
               key={launchCount}
               isCompact={isCompact}
               getText={getText}
               runLaunch={runLaunch}
-            />
+            />{' '}
           </View>
-        </Layer>
+        </Layer>{' '}
         {!hasQuery && (
           <StartView
             isOverlay={isOverlay}

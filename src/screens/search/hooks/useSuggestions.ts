@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { SuggestionRequest } from '../../../services/backend';
 import { useServices } from '../../../store/hooks';
 
@@ -45,7 +45,8 @@ export function useSuggestions(
         .getSuggestions(request, controller.signal)
         .catch(() => []);
       if (!controller.signal.aborted) {
-        setResponse({ query, kind, suggestions });
+        // A keystroke interrupts the rendering of the chips.
+        startTransition(() => setResponse({ query, kind, suggestions }));
       }
     }, DEBOUNCE_MS);
     return () => {
