@@ -118,7 +118,6 @@ export function SearchPanel({
       <View className="flex-1">
         <Layer isShown={hasQuery} className={`gap-3 ${directionClass}`}>
           <Deferred>
-            {' '}
             <SuggestionRow
               query={scope?.query ?? text.trim()}
               scopedProvider={scope?.provider}
@@ -139,15 +138,15 @@ export function SearchPanel({
               {hasQuery && isFocused && (
                 <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
               )}
-            </View>{' '}
+            </View>
             <AppRow
               key={launchCount}
               isCompact={isCompact}
               getText={getText}
               runLaunch={runLaunch}
-            />{' '}
+            />
           </View>
-        </Layer>{' '}
+        </Layer>
         {!hasQuery && (
           <StartView
             isOverlay={isOverlay}
