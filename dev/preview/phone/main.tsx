@@ -15,6 +15,8 @@ if (search.has('keyboard')) {
 createRoot(document.getElementById('system-ui')!).render(
   <SystemUi phone={phone} />,
 );
+// The benchmarks time the app from here, without the making of the sample phone.
+performance.mark('app-start');
 createRoot(document.getElementById('root')!).render(
   <App services={phone.services} />,
 );

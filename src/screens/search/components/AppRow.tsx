@@ -75,7 +75,7 @@ export const AppRow = memo(function AppRowContent({
           data={providers}
           keyExtractor={provider => provider.id}
           initialNumToRender={Math.ceil(columnCount)}
-          windowSize={3}
+          windowSize={2}
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           renderItem={({ item }) => (

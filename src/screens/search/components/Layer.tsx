@@ -16,8 +16,7 @@ export function Layer({
   return (
     <View
       aria-hidden={!isShown}
-      pointerEvents={isShown ? 'auto' : 'none'}
-      className={`absolute inset-0 ${isShown ? '' : 'invisible'} ${className}`}
+      className={`absolute inset-0 ${isShown ? '' : 'native:pointer-events-none invisible'} ${className}`}
     >
       {children}
     </View>

@@ -13,8 +13,8 @@ import type { ResultRow } from '../result-row';
 import { Layer } from './Layer';
 
 const SCREENFUL_ROW_COUNT = 12;
-/** The rows that fit above a keyboard. The rest follow in a render that typing interrupts. */
-const URGENT_ROW_COUNT = 6;
+/** The whole rows that fit above a keyboard. The rest follow in a render that typing interrupts. */
+const URGENT_ROW_COUNT = 5;
 /** Rows outside the viewport are drawn only once the user scrolls, up to this many dp. */
 const SCROLL_DRAW_DISTANCE = 250;
 
