@@ -14,6 +14,7 @@ export default defineConfig({
   outputDir: path.join(process.env.E2E_RUN_DIRECTORY, 'results'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,15 +1,21 @@
 import { findFreePort, HOST, startBackend } from '../../../dev/stack';
 import { getBuildPaths } from './build-paths';
 
+/**
+ * Two ports for each worker, below the ephemeral range. A port that the system
+ * picks can go to another socket between the check and the server's start.
+ */
+const PREFERRED_PORT = 20_000 + (process.pid % 5_000) * 2;
+
 /** Serves the built preview with a server and providers of its own, on free ports. */
 export async function startStack() {
   const { previewDirectory, executablePath } = getBuildPaths();
   const { preview } = await import('vite');
-  const port = await findFreePort();
+  const port = await findFreePort(PREFERRED_PORT);
   const previewUrl = `http://localhost:${port}`;
   const backend = await startBackend({
     executablePath,
-    serverPort: await findFreePort(),
+    serverPort: await findFreePort(PREFERRED_PORT + 1),
     upstreamPort: 0,
     publicUrl: previewUrl,
     serverOutput: 'ignore',
