@@ -8,11 +8,8 @@ import {
 import React from 'react';
 import { App } from '../../App';
 import { createApp, createFakePhone, createFile } from '../fakes';
-import {
-  createStoredRows,
-  pressControl,
-  startApp,
-} from '../support/render-app';
+import { pressControl, startApp } from '../support/render-app';
+import { createStoredRows } from '../support/stored-rows';
 
 const apps = [createApp('Ledger', 'com.ledger')];
 const LEDGER_REQUEST = {

@@ -4,7 +4,6 @@ import { App } from '../../App';
 import { runBackgroundSync } from '../../src/store/integrations/background-sync';
 import { createApp, createFakePhone } from '../fakes';
 import {
-  createStoredRows,
   launchTopResult,
   listRowTitles,
   renderApp,
@@ -12,6 +11,7 @@ import {
   startApp,
   typeQuery,
 } from '../support/render-app';
+import { createStoredRows } from '../support/stored-rows';
 
 const apps = [createApp('Ledger', 'com.ledger')];
 

@@ -2,12 +2,8 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import React from 'react';
 import { App } from '../../App';
 import { createApp, createFakePhone } from '../fakes';
-import {
-  createStoredRows,
-  pressEnter,
-  typeQuery,
-  waitUntilIndexed,
-} from '../support/render-app';
+import { pressEnter, typeQuery, waitUntilIndexed } from '../support/render-app';
+import { createStoredRows } from '../support/stored-rows';
 
 const ZOTERO = createApp('Zotero', 'org.zotero');
 const ZOTERO_LAUNCH = { type: 'app', packageName: ZOTERO.packageName };

@@ -9,7 +9,6 @@ import {
 } from '../fakes';
 import {
   answerDialog,
-  createStoredRows,
   listRowTitles,
   openSettings,
   openTab,
@@ -21,6 +20,7 @@ import {
   updatePhone,
   waitUntilIndexed,
 } from '../support/render-app';
+import { createStoredRows } from '../support/stored-rows';
 
 const PHONE_STATE = {
   apps: [createApp('Zed', 'com.zed')],

@@ -12,18 +12,9 @@ import { App } from '../../App';
 import { loadRuntime } from '../../src/store/runtime';
 import { selectIsIndexing } from '../../src/store/search/ranking-selectors';
 import { createFakePhone } from '../fakes';
+import { createStoredRows } from './stored-rows';
 
 const SEARCH_LABEL = 'Search apps, people, anything';
-
-/** Storage rows that hold the given slices, for `createFakePhone({ storage })`. */
-export function createStoredRows(slices) {
-  return Object.fromEntries(
-    Object.entries(slices).map(([name, state]) => [
-      `persist:${name}`,
-      JSON.stringify({ version: 1, state }),
-    ]),
-  );
-}
 
 /** Waits until every source is read and indexed. */
 export async function waitUntilIndexed(phone) {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { EntryRequest } from '../../../src/services/host';
 import type { FakePhoneChanges, FakePhoneState } from '../../fakes';
+import { createStoredRows } from '../../support/stored-rows';
 
 export interface OpenAppOptions {
   /** Persisted state by slice name. Onboarding is complete unless it is given. */
@@ -18,14 +19,7 @@ async function waitForApp(page: Page) {
 
 export async function openApp(page: Page, options: OpenAppOptions = {}) {
   const slices = { onboarding: { isComplete: true }, ...options.slices };
-  const storage = Object.fromEntries(
-    Object.entries(slices)
-      .filter(([, state]) => state !== undefined)
-      .map(([name, state]) => [
-        `persist:${name}`,
-        JSON.stringify({ version: 1, state }),
-      ]),
-  );
+  const storage = createStoredRows(slices);
   await page.addInitScript(
     state => {
       window.initialPhoneState = state;
