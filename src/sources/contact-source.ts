@@ -113,8 +113,10 @@ export const contactSource: Source = {
     }
     return { shortcuts };
   },
-  async findCurrentId({ contacts }, id) {
-    const key = await contacts.findLookupKey(id.slice(ID_PREFIX.length));
+  async findCurrentId({ services }, id) {
+    const key = await services.contacts.findLookupKey(
+      id.slice(ID_PREFIX.length),
+    );
     return key ? ID_PREFIX + key : undefined;
   },
   subscribe: (services, listener) => services.contacts.subscribe(listener),

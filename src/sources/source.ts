@@ -5,10 +5,18 @@ import type { InstalledApp } from '../services/apps';
 import type { PermissionId } from '../services/permissions';
 import type { Unsubscribe } from '../services/subscription';
 
-export interface SourceContext {
+/** The class name of the launcher activity that each package's id stands for. */
+export type MainActivities = Readonly<Record<string, string>>;
+
+export interface DeviceContext {
   services: Services;
   /** What the app source last listed; see `Source.dependsOnApps`. */
   apps: readonly InstalledApp[];
+  /** What the app source last found, in this process or an earlier one. */
+  mainActivities: MainActivities;
+}
+
+export interface SourceContext extends DeviceContext {
   /** Whether a newer load has started, so that this one's result is discarded. */
   isSuperseded(): boolean;
 }
@@ -20,6 +28,8 @@ interface SourceContent {
   isTruncated?: boolean;
   /** Set by the app source alone. */
   apps?: readonly InstalledApp[];
+  /** Set by the app source alone. */
+  mainActivities?: MainActivities;
 }
 
 /** Turns one kind of device data, or one bundled set, into shortcuts. */
@@ -31,7 +41,10 @@ export interface Source {
   dependsOnApps?: boolean;
   load(context: SourceContext): Promise<SourceContent>;
   /** For a source whose ids can change: what `id` has become, unless its item is gone. */
-  findCurrentId?(services: Services, id: string): Promise<string | undefined>;
+  findCurrentId?(
+    context: DeviceContext,
+    id: string,
+  ): Promise<string | undefined>;
   /** Calls `listener` when `load` may give a different result. */
   subscribe?(services: Services, listener: () => void): Unsubscribe;
   /** How long changes must pause before a reload, where the default is too short. */

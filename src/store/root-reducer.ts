@@ -20,6 +20,10 @@ import {
 } from './backup/backup-history-slice';
 import { catalogSlice } from './catalog/catalog-slice';
 import {
+  mainActivitiesSchema,
+  mainActivitiesSlice,
+} from './catalog/main-activities-slice';
+import {
   customShortcutsSchema,
   customShortcutsSlice,
 } from './custom-shortcuts/custom-shortcuts-slice';
@@ -55,6 +59,7 @@ const PERSISTED_SLICES = {
   integrationItems: [integrationItemsSlice, integrationItemsSchema],
   integrations: [integrationsSlice, integrationsSchema],
   license: [licenseSlice, licenseSchema],
+  mainActivities: [mainActivitiesSlice, mainActivitiesSchema],
   onboarding: [onboardingSlice, onboardingSchema],
   recentSearches: [recentSearchesSlice, recentSearchesSchema],
   searchProviders: [searchProvidersSlice, searchProvidersSchema],

@@ -7,6 +7,7 @@ import type {
   PermissionId,
   PermissionStatus,
 } from '../../services/permissions';
+import type { MainActivities } from '../../sources/source';
 import { findSource, SOURCES } from '../../sources/source-list';
 import type { RootState } from '../types';
 import {
@@ -32,6 +33,10 @@ export function selectDeviceShortcuts(
 /** Every launcher activity but Keyhop's own. */
 export function selectInstalledApps(state: RootState): readonly InstalledApp[] {
   return state.catalog.apps;
+}
+
+export function selectMainActivities(state: RootState): MainActivities {
+  return state.mainActivities.classNamesById;
 }
 
 /** Android's usage statistics by shortcut id. They cover no work profile. */

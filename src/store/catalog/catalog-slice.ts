@@ -6,6 +6,7 @@ import type {
   PermissionId,
   PermissionStatus,
 } from '../../services/permissions';
+import type { MainActivities } from '../../sources/source';
 
 /** `loading` lasts until the first result; a reload keeps the previous status. */
 export type SourceStatus =
@@ -26,6 +27,8 @@ export interface LoadResult {
   shortcuts?: readonly Shortcut[];
   /** Absent when the installed apps are unchanged. */
   apps?: readonly InstalledApp[];
+  /** Absent when they are unchanged. */
+  mainActivities?: MainActivities;
 }
 
 interface CatalogState {

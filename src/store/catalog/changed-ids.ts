@@ -3,14 +3,23 @@ import type { Source } from '../../sources/source';
 import { findSource, findSourceId } from '../../sources/source-list';
 import { shortcutIdsChanged } from '../shortcut-events';
 import type { AppThunk } from '../types';
-import { selectDeviceShortcuts } from './catalog-selectors';
+import {
+  selectDeviceShortcuts,
+  selectInstalledApps,
+  selectMainActivities,
+} from './catalog-selectors';
 
 /** The id that a shortcut has now. It is `id` when its source knows no other. */
 export function findCurrentId(id: string): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, { services }) => {
+  return async (_dispatch, getState, { services }) => {
+    const context = {
+      services,
+      apps: selectInstalledApps(getState()),
+      mainActivities: selectMainActivities(getState()),
+    };
     const source = findSource(findSourceId(id));
     const currentId = await source
-      ?.findCurrentId?.(services, id)
+      ?.findCurrentId?.(context, id)
       .catch(() => undefined);
     return currentId ?? id;
   };

@@ -4,7 +4,11 @@ import { getErrorCode } from '../../services/service-error';
 import type { Source, SourceContext } from '../../sources/source';
 import { SOURCES } from '../../sources/source-list';
 import type { AppThunk } from '../types';
-import { selectInstalledApps, selectSourceState } from './catalog-selectors';
+import {
+  selectInstalledApps,
+  selectMainActivities,
+  selectSourceState,
+} from './catalog-selectors';
 import { loadFinished, type LoadResult, loadStarted } from './catalog-slice';
 import { updateChangedIds } from './changed-ids';
 
@@ -47,11 +51,15 @@ export function loadSource(source: Source): AppThunk<Promise<void>> {
       selectSourceState(getState(), id).loadId !== loadId;
 
     dispatch(loadStarted({ id, loadId }));
-    const { status, shortcuts, apps } = await readSource(source, {
-      services,
-      apps: selectInstalledApps(getState()),
-      isSuperseded,
-    });
+    const { status, shortcuts, apps, mainActivities } = await readSource(
+      source,
+      {
+        services,
+        apps: selectInstalledApps(getState()),
+        mainActivities: selectMainActivities(getState()),
+        isSuperseded,
+      },
+    );
     if (isSuperseded()) {
       return;
     }
@@ -65,6 +73,10 @@ export function loadSource(source: Source): AppThunk<Promise<void>> {
           selectSourceState(state, id).shortcuts,
         ),
         apps: omitUnchanged(apps, selectInstalledApps(state)),
+        mainActivities: omitUnchanged(
+          mainActivities,
+          selectMainActivities(state),
+        ),
       }),
     );
     if (id === 'app') {
