@@ -38,6 +38,7 @@ test.each([
   ['text after an emoji', '🎈 Party', 'par', ['Par']],
   ['a whole emoji sequence', 'Us 👩‍👩‍👧', '👧', ['👩‍👩‍👧']],
   ['a whole flag', '🇫🇷🇩🇪', '\u{1F1E9}', ['🇩🇪']],
+  ['a flag after its halves in two others', '🇩🇪🇸🇪🇪🇸', '🇪🇸', ['🇪🇸']],
   ['whole Hangul syllables, merged', '네이버', 'ㄴㅇ', ['네이']],
 ])('covers %s', async (_, title, query, expected) => {
   expect(await listHighlightedParts(title, query)).toEqual(expected);

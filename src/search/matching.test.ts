@@ -78,6 +78,10 @@ describe('omits', () => {
     ['a regular expression', 't.*m', 'Telegram'],
     ['a title without the typed symbols', 'c++', 'Calendar'],
     ['an emoji with the same high surrogate', '🍎', 'Pear 🍐'],
+    ['a flag across two flags', '🇪🇸', 'Trip 🇩🇪🇸🇪'],
+    ['a flag across later flags', '🇪🇸', '🇫🇷🇩🇪🇸🇪'],
+    ['two flags across three flags', '🇪🇸🇪🇬', '🇩🇪🇸🇪🇬🇧'],
+    ['the second half of a flag', '\u{1F1EA} trip', '🇩🇪 Trip'],
     ['half of an emoji', '\ud83c', 'Pear 🍐'],
   ])('%s', async (_, query, title) => {
     expect(await rankItems([title], query)).toEqual([]);

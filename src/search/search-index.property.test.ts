@@ -15,7 +15,10 @@ const RUN_OPTIONS = { seed: 20270115, numRuns: 100 };
 
 // A small alphabet makes accidental matches and ties common.
 const COMMON_UNITS = [...'aabbcdeABC  '];
-const RARE_UNITS = [...`012-'.+(öÖß🍕한가ㄱ地\u0308\u200d`, '\ud83c'];
+const RARE_UNITS = [
+  ...`012-'.+(öÖß🍕\u{1F1EA}\u{1F1F8}한가ㄱ地\u0308\u200d`,
+  '\ud83c',
+];
 const unitArbitrary = fc.oneof(
   { arbitrary: fc.constantFrom(...COMMON_UNITS), weight: 5 },
   fc.constantFrom(...RARE_UNITS),
@@ -235,6 +238,21 @@ test('one edit anywhere in a word still finds it', async () => {
           letter,
         );
         expect(await rankItems([`1 ${word} 2`], query)).toHaveLength(1);
+      },
+    ),
+    RUN_OPTIONS,
+  );
+});
+
+test('a flag finds exactly the titles that have it', async () => {
+  const flagArbitrary = fc.constantFrom('🇪🇸', '🇸🇪', '🇪🇪', '🇸🇸');
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.oneof(flagArbitrary, fc.constantFrom('a', ' ', '🍕'))),
+      flagArbitrary,
+      async (characters, flag) => {
+        const ids = await rankItems([characters.join('')], flag);
+        expect(ids.length > 0).toBe(characters.includes(flag));
       },
     ),
     RUN_OPTIONS,

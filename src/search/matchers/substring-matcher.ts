@@ -1,4 +1,5 @@
 import { toTextRange, type Field } from '../field';
+import { findFlagOffset, startsWithRegionalIndicator } from '../flags';
 import { listSubstringKeys } from '../index-keys';
 import type { Query } from '../query';
 import type { TextRange } from '../types';
@@ -19,10 +20,21 @@ function findSubstring(
   return [toTextRange(field, compactStart, joinedText.length)];
 }
 
+function findFlagSubstring(
+  field: Field,
+  { text }: Query,
+): TextRange[] | undefined {
+  const start = findFlagOffset(field.text, text);
+  return start >= 0 ? [{ start, end: start + text.length }] : undefined;
+}
+
 /** Matches a substring, also of the text without its separators. */
 export function createSubstringMatcher(query: Query): Matcher {
   const { text, compactText } = query;
-  const matchField: FieldMatcher = field => findSubstring(field, query);
+  const findRanges = startsWithRegionalIndicator(text)
+    ? findFlagSubstring
+    : findSubstring;
+  const matchField: FieldMatcher = field => findRanges(field, query);
   return {
     kind: 'substring',
     condition: { keys: listSubstringKeys(compactText || text) },
