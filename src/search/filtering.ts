@@ -1,3 +1,4 @@
+import { startsWithRegionalIndicator } from './flags';
 import { createMatcherTiers } from './matchers/create-matchers';
 import { selectPostings } from './posting-selection';
 import type { Query } from './query';
@@ -16,6 +17,7 @@ function flagMatches(
   query: Query,
 ): Uint8Array {
   const { text } = query;
+  const isSubstringSufficient = !startsWithRegionalIndicator(text);
   const flags = new Uint8Array(entries.length);
   for (const matcher of createMatcherTiers(query, LITERAL_MATCHING).flat()) {
     const postings = selectPostings(postingLists, matcher.condition);
@@ -25,7 +27,8 @@ function flagMatches(
       // `includes` accepts most matches of a common query for less than a matcher costs.
       if (
         flags[entryIndex] === 0 &&
-        (entry.fields[0].text.includes(text) || matcher.matchEntry(entry))
+        ((isSubstringSufficient && entry.fields[0].text.includes(text)) ||
+          matcher.matchEntry(entry))
       ) {
         flags[entryIndex] = 1;
       }

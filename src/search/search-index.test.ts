@@ -155,6 +155,11 @@ describe('filter', () => {
     ]);
   });
 
+  test('does not match a flag across two flags', async () => {
+    const index = await createIndex({ app: ['🇩🇪🇸🇪', '🇩🇪🇸🇪🇪🇸'] });
+    expect(index.filter('🇪🇸', ['app']).map(({ id }) => id)).toEqual(['🇩🇪🇸🇪🇪🇸']);
+  });
+
   test('lists everything for a blank query', async () => {
     const index = await createIndex(inputs);
     expect(listIds(index.filter(' ', ['app', 'unknown']))).toEqual(inputs.app);
