@@ -4,12 +4,13 @@ import { SearchIndex } from '../search';
 import type { Services } from '../services';
 import { saveUncaughtErrors } from './crash/watch-crashes';
 import { slicesReplaced } from './persistence/persist-slice';
-import { SliceStorage } from './persistence/slice-storage';
+import { SliceStorage, WRITE_TIMEOUT_MS } from './persistence/slice-storage';
 import {
   damagedRowsFound,
   readFinished,
   writeFinished,
 } from './persistence/storage-slices';
+import { resolveWithTimeout } from './resolve-with-timeout';
 import { createRootReducer, PERSISTED_SLICE_NAMES } from './root-reducer';
 import type { AppDispatch, Environment, RootState } from './types';
 
@@ -37,7 +38,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
   saveUncaughtErrors(services.crashLog);
   const sliceStorage = new SliceStorage(services.storage);
 
-  async function saveState(): Promise<boolean> {
+  async function commitState(): Promise<boolean> {
     // With this engine a flush stages each change at once and writes nothing.
     void persistor.flush();
     const isSaved = await sliceStorage.commit().then(
@@ -46,6 +47,11 @@ async function createRuntime(services: Services): Promise<Runtime> {
     );
     store.dispatch(writeFinished({ isSaved }));
     return isSaved && !sliceStorage.hasReadFailure;
+  }
+
+  async function saveState(): Promise<boolean> {
+    // A commit can wait behind several writes that each time out.
+    return (await resolveWithTimeout(commitState(), WRITE_TIMEOUT_MS)) ?? false;
   }
 
   function reportReads(): void {

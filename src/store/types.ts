@@ -16,7 +16,7 @@ export interface Environment {
   searchIndex: SearchIndex<Shortcut>;
   /**
    * Resolves to true once every change so far is on disk. Changes are saved
-   * without it; call it to wait, or to learn that the write failed.
+   * without it; call it to wait, or to learn that the write failed or timed out.
    */
   saveState(): Promise<boolean>;
   /** Loads each slice whose read failed, in place of what it holds in memory. */

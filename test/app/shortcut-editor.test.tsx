@@ -226,6 +226,22 @@ test('a failed write keeps the form, and a retry stores one shortcut', async () 
   expect(listStoredShortcuts(phone)).toHaveLength(1);
 });
 
+test('a write that never ends fails the save and keeps the form', async () => {
+  const phone = await startApp();
+  await openNewShortcut();
+  await fillField('Name', 'Example');
+  await fillField('Web address', 'example.com');
+  await updatePhone(phone, { storageFailure: 'hang' });
+  jest.useFakeTimers();
+  try {
+    await pressControl('Save');
+    await screen.findByText(/^Not saved/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Example');
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 test('two presses of Save store one shortcut', async () => {
   const phone = await startApp();
   await openNewShortcut();

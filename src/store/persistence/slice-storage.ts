@@ -1,11 +1,15 @@
 import { shallowEqual } from 'react-redux';
 import * as z from 'zod';
 import type { Storage } from '../../services/system';
+import { resolveWithTimeout } from '../resolve-with-timeout';
 import { RowStorage } from './row-storage';
 import type { DamagedRow } from './storage-slices';
 
 /** The format of every slice. Raise it only together with a migration. */
 export const STORAGE_VERSION = 1;
+
+/** A write that takes longer counts as failed, so that it blocks no later one. */
+export const WRITE_TIMEOUT_MS = 10_000;
 
 /**
  * The engine under redux-persist. It validates what it reads, and collects
@@ -77,7 +81,7 @@ export class SliceStorage {
     this.stagedStates.set(key, state);
   }
 
-  /** Rejects when the write fails; the next commit then writes those changes too. */
+  /** Rejects when the write fails or times out; the next commit then writes those changes too. */
   commit(): Promise<void> {
     return this.enqueueTask(() => this.writeChanges());
   }
@@ -97,7 +101,7 @@ export class SliceStorage {
     if (changes.length === 0) {
       return;
     }
-    await this.rows.writeTexts(
+    const write = this.rows.writeTexts(
       new Map(
         changes.map(([key, state]) => [
           key,
@@ -105,6 +109,33 @@ export class SliceStorage {
         ]),
       ),
     );
+    const isWritten = await resolveWithTimeout(
+      write.then(() => true),
+      WRITE_TIMEOUT_MS,
+    );
+    if (!isWritten) {
+      this.abandonWrite(
+        write,
+        changes.map(([key]) => key),
+      );
+      throw new Error(`write exceeded ${WRITE_TIMEOUT_MS} ms`);
+    }
     changes.forEach(([key, state]) => this.storedStates.set(key, state));
+  }
+
+  /** `write` may have changed the rows of `keys`, or may yet replace a later write's. */
+  private abandonWrite(write: Promise<void>, keys: string[]): void {
+    const invalidateRows = (): void =>
+      keys.forEach(key => this.storedStates.delete(key));
+    invalidateRows();
+    write
+      .then(() =>
+        this.enqueueTask(() => {
+          invalidateRows();
+          return this.writeChanges();
+        }),
+      )
+      // The next commit writes the invalidated rows, and reports its own failure.
+      .catch(() => {});
   }
 }

@@ -1,5 +1,6 @@
 import { launchTarget } from '../../launch/launch-target';
 import type { Target } from '../../model/target';
+import { resolveWithTimeout } from '../resolve-with-timeout';
 import { launchSucceeded } from '../shortcut-events';
 import type { AppThunk } from '../types';
 import { launchRecorded, usageRestored } from './usage-slice';
@@ -12,15 +13,6 @@ export interface LaunchRequest {
 
 /** The longest time for which a slow write delays a launch. */
 const SAVE_TIMEOUT_MS = 250;
-
-async function waitForSave(save: Promise<unknown>): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<void>(resolve => {
-    timer = setTimeout(() => resolve(), SAVE_TIMEOUT_MS);
-  });
-  await Promise.race([save, timeout]);
-  clearTimeout(timer);
-}
 
 /** Opens a target. A failed launch rejects, and teaches the ranking nothing. */
 export function launch({
@@ -37,7 +29,7 @@ export function launch({
       dispatch(launchRecorded({ ...learnedChoice, now }));
     }
     // Android may end this process once the other app is in front.
-    await waitForSave(saveState());
+    await resolveWithTimeout(saveState(), SAVE_TIMEOUT_MS);
     try {
       await launchTarget(services, target);
     } catch (error) {
