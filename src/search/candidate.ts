@@ -45,6 +45,23 @@ export function compareCandidates(
   );
 }
 
+/** The best `limit` candidates, best first. */
+export function selectBestCandidates<Item extends SearchItem>(
+  candidates: Candidate<Item>[],
+  limit: number,
+): Candidate<Item>[] {
+  if (candidates.length <= limit) {
+    return candidates.sort(compareCandidates);
+  }
+  // A typed array sorts natively, without a call for each comparison.
+  const scores = new Float64Array(candidates.map(({ score }) => score)).sort();
+  const minScore = scores[scores.length - limit];
+  return candidates
+    .filter(({ score }) => score >= minScore)
+    .sort(compareCandidates)
+    .slice(0, limit);
+}
+
 /** The best `limit` candidates of two sorted lists. */
 export function mergeCandidates<Item extends SearchItem>(
   first: readonly Candidate<Item>[],

@@ -7,6 +7,8 @@ import {
   createWordPrefixKey,
   INITIALS_KEY_LENGTH,
   KeyKind,
+  listPhoneDigitKeys,
+  listRepeatedInitialKeys,
   SCATTERED_INITIALS_KEY_LENGTH,
   TITLE_PREFIX_KEY_LENGTH,
   WEIGHTS,
@@ -142,7 +144,13 @@ export function listEntryKeys(entry: Entry): number[] {
   const keys: number[] = [];
   entry.fields.forEach(field => addFieldKeys(keys, field));
   entry.phoneNumbers.forEach(({ digits }) =>
-    addRunKeys(keys, KeyKind.substring, digits),
+    keys.push(...listPhoneDigitKeys(digits)),
+  );
+  // Query words can match across fields.
+  keys.push(
+    ...listRepeatedInitialKeys(
+      entry.fields.map(field => field.initials).join(''),
+    ),
   );
   return keys;
 }

@@ -17,6 +17,8 @@ export const KeyKind = {
   titlePrefix: 5,
   initials: 7,
   scatteredInitials: 9,
+  repeatedInitial: 11,
+  phoneDigits: 13,
 } as const;
 
 /** Twice an arbitrary prime for each position. */
@@ -71,6 +73,29 @@ function listWindowKeys(kind: number, text: string, length: number): number[] {
 /** Keys of any entry that has `text` among its letters and digits, or between two words. */
 export function listSubstringKeys(text: string): number[] {
   return listWindowKeys(KeyKind.substring, text, SUBSTRING_KEY_LENGTH);
+}
+
+/** Keys of any entry that has `digits` in a phone number. */
+export function listPhoneDigitKeys(digits: string): number[] {
+  return listWindowKeys(KeyKind.phoneDigits, digits, SUBSTRING_KEY_LENGTH);
+}
+
+/**
+ * Keys of any entry that has a word of its own for each of `initials`: one for the second word
+ * with an initial, one for the third, and so on.
+ */
+export function listRepeatedInitialKeys(initials: string): number[] {
+  const keys: number[] = [];
+  for (let index = 1; index < initials.length; index++) {
+    const initial = initials[index];
+    if (initials.indexOf(initial) < index) {
+      const count = initials.slice(0, index).split(initial).length;
+      keys.push(
+        createKey(KeyKind.repeatedInitial, initial, 1) + count * WEIGHTS[1],
+      );
+    }
+  }
+  return keys;
 }
 
 /** Keys of any entry with a word that starts with `token`. */

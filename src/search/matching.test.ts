@@ -12,6 +12,7 @@ describe('finds', () => {
     ['a camelCase word', 'drive', 'OneDrive'],
     ['digits after letters', '365', 'Office365'],
     ['three words in any order', 'plan q3 bud', 'Budget plan Q3.xlsx'],
+    ['a word for each repeated initial', 'a a a', 'Ant x Ape y Asp'],
     ['a substring', 'gram', 'Telegram'],
     ['a title without its punctuation', 'k9', 'K-9 Mail'],
     ['a title without its spaces', 'playst', 'Play Store'],

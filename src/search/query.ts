@@ -69,6 +69,13 @@ function splitTokens({ text, types }: FoldedText): FoldedText[] {
   });
 }
 
+/** The initials of the words that `tokens` claim, one each. Punctuation may claim none. */
+export function joinClaimedInitials(tokens: readonly FoldedText[]): string {
+  return tokens
+    .map(token => (startsWithSeparator(token) ? '' : token.text[0]))
+    .join('');
+}
+
 export function startsWithSeparator({ types }: FoldedText): boolean {
   return types[0] === CharacterType.separator;
 }

@@ -1,7 +1,7 @@
 import { findBoostedCandidates } from './boosted-ranking';
 import {
-  compareCandidates,
   mergeCandidates,
+  selectBestCandidates,
   type Candidate,
 } from './candidate';
 import type { Query } from './query';
@@ -20,8 +20,9 @@ export function rankCandidates<Item extends SearchItem>(
   const search = createSearch(query, scope, context);
   const unboosted = findUnboostedCandidates(search);
   const minScore = unboosted[limit - 1]?.score ?? -Infinity;
-  const boosted = findBoostedCandidates(search, minScore).sort(
-    compareCandidates,
+  const boosted = selectBestCandidates(
+    findBoostedCandidates(search, minScore),
+    limit,
   );
   return mergeCandidates(boosted, unboosted, limit);
 }

@@ -1,4 +1,4 @@
-import { listSubstringKeys } from '../index-keys';
+import { listPhoneDigitKeys } from '../index-keys';
 import {
   getRequiredDigits,
   matchesPhoneNumber,
@@ -11,7 +11,7 @@ const PHONE_NUMBER_MATCH: Match = { field: undefined, ranges: [] };
 export function createPhoneNumberMatcher(typed: PhoneNumber): Matcher {
   return {
     kind: 'phoneNumber',
-    condition: { keys: listSubstringKeys(getRequiredDigits(typed)) },
+    condition: { keys: listPhoneDigitKeys(getRequiredDigits(typed)) },
     titlePrefix: '',
     initialsMask: 0,
     matchEntry: ({ phoneNumbers }) =>

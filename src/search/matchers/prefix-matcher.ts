@@ -2,9 +2,9 @@ import type { FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
 import type { Entry } from '../entry';
 import { toTextRange, type Field } from '../field';
-import { listWordPrefixKeys } from '../index-keys';
+import { listRepeatedInitialKeys, listWordPrefixKeys } from '../index-keys';
 import { removeSeparators } from '../normalization';
-import type { Query } from '../query';
+import { joinClaimedInitials, type Query } from '../query';
 import type { TextRange } from '../types';
 import {
   matchFields,
@@ -118,7 +118,12 @@ export function createPrefixMatcher(query: Query): Matcher {
   return {
     kind: 'prefix',
     titlePrefix: tokens.length > 1 ? firstLetter : compactText,
-    condition: { keys: tokens.flatMap(listWordPrefixKeys) },
+    condition: {
+      keys: [
+        ...tokens.flatMap(listWordPrefixKeys),
+        ...listRepeatedInitialKeys(joinClaimedInitials(tokens)),
+      ],
+    },
     initialsMask: createCharacterMask(
       tokens.map(token => removeSeparators(token).charAt(0)).join(''),
     ),

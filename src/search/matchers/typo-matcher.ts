@@ -1,9 +1,13 @@
 import { CharacterType, type FoldedText } from '../character-folding';
 import { createCharacterMask } from '../character-mask';
 import { toCompactOffset, toTextRange, type Field } from '../field';
-import { listTypoKeys, listWordPrefixKeys } from '../index-keys';
+import {
+  listRepeatedInitialKeys,
+  listTypoKeys,
+  listWordPrefixKeys,
+} from '../index-keys';
 import { removeSeparators } from '../normalization';
-import type { Query } from '../query';
+import { joinClaimedInitials, type Query } from '../query';
 import type { TextRange } from '../types';
 import { matchFields, type FieldMatcher, type Matcher } from './matcher';
 import {
@@ -168,10 +172,15 @@ function createTypoMatcher(
   const initials = literalTokens.map(token =>
     removeSeparators(token).charAt(0),
   );
+  const claimedInitials =
+    joinClaimedInitials(literalTokens) + mistyped.slice(0, firstEditIndex);
   return {
     kind: 'typo',
     condition: {
-      keys: literalTokens.flatMap(listWordPrefixKeys),
+      keys: [
+        ...literalTokens.flatMap(listWordPrefixKeys),
+        ...listRepeatedInitialKeys(claimedInitials),
+      ],
       alternativeKeys: listTypoKeys(mistyped, firstEditIndex),
     },
     titlePrefix: firstLetter,
