@@ -102,6 +102,15 @@ describe('an account', () => {
     await expectRows(['Morning Run']);
   });
 
+  test('clears a filter that matches no item', async () => {
+    await openIntegrations();
+    await openSpotifyItems();
+    const filter = await screen.findByLabelText('Filter 2 items');
+    await fireEvent.changeText(filter, 'zzqq');
+    await pressControl('Clear filter');
+    await expectRows(['Deep Focus', 'Morning Run']);
+  });
+
   test.each([
     ['its app', [SPOTIFY_APP], 'spotify:playlist:DeepFocus'],
     ['the browser', [], 'https://open.spotify.com/playlist/DeepFocus'],
@@ -187,8 +196,8 @@ describe('adding items by hand', () => {
     await pressControl('Connect Reddit');
     await expectCardText('reddit', 'Connected');
     await pressControl(/^Reddit/);
-    await pressControl(/^Type forum names/);
-    const field = screen.getByLabelText('Forum names');
+    await pressControl(/^Type community names/);
+    const field = screen.getByLabelText('Community names');
     await fireEvent.changeText(field, 'android, cooking');
     await pressControl('Add');
     expect(await screen.findByLabelText('Remove r/cooking')).toBeOnTheScreen();
@@ -199,8 +208,8 @@ describe('adding items by hand', () => {
     await openIntegrations({}, { listProviders: async () => [] });
     await expectCardText('reddit', 'Add by file or by name');
     await pressControl('Connect Reddit');
-    await pressControl(/^Type forum names/);
-    const field = screen.getByLabelText('Forum names');
+    await pressControl(/^Type community names/);
+    const field = screen.getByLabelText('Community names');
     await fireEvent.changeText(field, 'android, r/cooking');
     await pressControl('Add');
     await expectRows(['r/android', 'r/cooking']);

@@ -24,7 +24,7 @@ export const integrations = {
     cancel: 'Cancel connecting {{name}}',
   },
   summary: {
-    server: 'Sign in with your browser',
+    server: 'Sign in to connect',
     device: 'Stays on this phone',
     importOnly: 'Add by file or by name',
     notConfigured: 'Not set up on Keyhop’s server yet',
@@ -102,6 +102,7 @@ export const integrations = {
     removed: 'Removed {{title}}',
     noMatchTitle: 'No matching items',
     noMatchMessage: 'Check the spelling, or try fewer letters.',
+    clearFilter: 'Clear filter',
     loading: 'Reading your items…',
     introTitle: 'Find it in a letter or two',
     intro: {
@@ -112,8 +113,7 @@ export const integrations = {
         'Connect to run any named Tasker task from search. Tasker’s Allow External Access setting must be on.',
     },
     notConfiguredTitle: 'Not available yet',
-    notConfiguredMessage:
-      'Whoever runs Keyhop’s server has to register it with {{name}} first. Until then, any {{name}} link can be a shortcut.',
+    notConfiguredMessage: 'You can still save any {{name}} link as a shortcut.',
     newShortcut: 'New shortcut',
     emptyTitle: 'Nothing here yet',
     empty: {
@@ -141,7 +141,7 @@ export const integrations = {
     workspace: 'Workspace',
     channel: 'Channel',
     direct_message: 'Direct message',
-    forum: 'Forum',
+    forum: 'Community',
     place: 'Place',
     map: 'Map',
     conversation: 'Conversation',
@@ -157,7 +157,7 @@ export const integrations = {
     workspace: 'workspace',
     channel: 'channels',
     direct_message: 'DMs',
-    forum: 'subscribed forums',
+    forum: 'your communities',
     place: 'saved places',
     map: 'maps',
     conversation: 'one-to-one conversations',
@@ -167,14 +167,14 @@ export const integrations = {
     importTitle: 'Import Reddit’s export',
     importHint:
       'subscribed_subreddits.csv, from reddit.com/settings/data-request',
-    entryTitle: 'Type forum names',
+    entryTitle: 'Type community names',
     entryHint: 'One or several at a time',
-    names: 'Forum names',
+    names: 'Community names',
     namesPlaceholder: 'r/android, r/cooking',
     namesHint: 'Separate them with commas or spaces. Links work too.',
-    nameRequired: 'Type a forum name, such as r/android.',
+    nameRequired: 'Type a community name, such as r/android.',
     invalidName:
-      '“{{name}}” is not a forum name. Names have letters, digits and underscores.',
+      '“{{name}}” is not a community name. Names have letters, digits and underscores.',
   },
   places: {
     importTitle: 'Import from Google Takeout',
@@ -184,9 +184,9 @@ export const integrations = {
     link: 'Link',
     linkHint: 'In Google Maps, tap Share and copy the link.',
     name: 'Name',
-    nameHint: 'What you will search for.',
+    namePlaceholder: 'What you will search for',
     errors: {
-      link: 'Paste a Google Maps link, such as https://maps.app.goo.gl/…',
+      link: 'Paste a Google Maps link. In Maps, tap Share to copy it.',
       name: 'This link has no name in it. Type one.',
     },
   },
@@ -217,11 +217,11 @@ export const integrations = {
       damaged:
         'This file is cut off, or has a stray quote or bracket. Choose the original export.',
       not_places:
-        'This is neither Saved Places.json nor a list with a URL column. For a map from My Maps, paste its link.',
+        'This is neither Saved\u00A0Places.json nor a list with a URL column. For a map from My Maps, paste its link.',
       no_places: 'This file has no Google Maps links.',
       not_forums:
         'This file has no “subreddit” column. Choose subscribed_subreddits.csv.',
-      no_forums: 'This file lists no forums.',
+      no_forums: 'This file lists no communities.',
     },
   },
 } as const;

@@ -66,9 +66,12 @@ export function IntegrationScreen(): React.JSX.Element {
       {itemCount > 0 && shortcuts.length === 0 && (
         <EmptyState
           icon={SearchX}
-          tint="gray"
           title={t('integrations.items.noMatchTitle')}
           message={t('integrations.items.noMatchMessage')}
+          action={{
+            label: t('integrations.items.clearFilter'),
+            onPress: () => setQuery(''),
+          }}
         />
       )}
     </View>

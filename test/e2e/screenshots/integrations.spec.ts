@@ -107,8 +107,10 @@ captureScreen('integration-empty', async page => {
 captureScreen('integration-forum-form', async page => {
   await openIntegrations(page);
   await openProvider(page, 'reddit');
-  await page.getByRole('button', { name: 'Type forum names' }).click();
-  await expect(page.getByLabel('Forum names', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Type community names' }).click();
+  await expect(
+    page.getByLabel('Community names', { exact: true }),
+  ).toBeVisible();
 });
 
 captureScreen('integration-not-configured', async page => {

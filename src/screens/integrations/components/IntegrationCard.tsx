@@ -15,8 +15,6 @@ import { describeItemKinds, describeSummary, getNotice } from '../card-text';
 import { useCardActions } from '../hooks/useCardActions';
 import { useIntegration } from '../hooks/useIntegration';
 
-const HEADER_CLASS = 'flex-row items-center gap-3 px-3.5 pb-1.5 pt-3.5';
-
 const STATUS_COLORS = {
   disconnected: 'muted',
   connecting: 'primary',
@@ -51,6 +49,11 @@ export function IntegrationCard({
   const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const { name } = provider;
+  const headerClass = `flex-row gap-3 px-3.5 pb-1.5 pt-3.5 ${isNarrow ? 'items-start' : 'items-center'}`;
+  // A button without a surface aligns its label, not its padding, with the pill.
+  const hasTrailingTextButton =
+    actions.length > 0 &&
+    BUTTON_VARIANTS[actions[actions.length - 1].type] === 'muted';
 
   const pill = (
     <StatusPill
@@ -80,11 +83,11 @@ export function IntegrationCard({
   return (
     <Card testID={`integration-${provider.id}`}>
       {onOpen ? (
-        <Touchable onPress={onOpen} className={HEADER_CLASS}>
+        <Touchable onPress={onOpen} className={headerClass}>
           {header}
         </Touchable>
       ) : (
-        <View className={HEADER_CLASS}>{header}</View>
+        <View className={headerClass}>{header}</View>
       )}
       {notice && (
         <AppText
@@ -96,7 +99,9 @@ export function IntegrationCard({
           {notice.message}
         </AppText>
       )}
-      <View className="min-h-14 flex-row flex-wrap content-center items-center justify-end gap-x-1 px-3.5 pb-2">
+      <View
+        className={`flex-row flex-wrap items-center justify-end gap-x-2 pb-2 pl-3.5 ${hasTrailingTextButton ? 'pr-1' : 'pr-3.5'}`}
+      >
         <AppText
           aria-live="polite"
           variant="caption"

@@ -71,7 +71,9 @@ export function ItemList({
         isFirst={index === 0}
         isLast={index === shortcuts.length - 1}
       >
-        <View className="flex-row items-center">
+        <View
+          className={`flex-row items-center ${removableItem ? 'pr-1' : 'pr-0'}`}
+        >
           <View className="flex-1">
             <ShortcutRow
               // The screen's title already names the provider.

@@ -43,7 +43,7 @@ export function PlaceForm({
       <TextField
         ref={name.field.ref}
         label={t('integrations.places.name')}
-        hint={t('integrations.places.nameHint')}
+        placeholder={t('integrations.places.namePlaceholder')}
         error={name.fieldState.error?.message}
         value={name.field.value}
         maxLength={MAX_PLACE_TEXT_LENGTH}
