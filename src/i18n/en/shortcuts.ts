@@ -82,7 +82,7 @@ export const shortcuts = {
     optional: 'Optional',
     categories: 'Categories',
     categoriesHint: 'Separate several with commas.',
-    picked: 'Made by the app',
+    picked: 'A shortcut from this app',
   },
   extras: {
     add: 'Add an extra',
@@ -165,7 +165,7 @@ export const shortcuts = {
       permissionMessage: 'Let Keyhop list and run your Tasker tasks.',
       accessTitle: 'Tasker access is off',
       accessMessage:
-        'Turn Tasker on, then Allow External Access under Preferences > Misc.',
+        'Turn Tasker on, then tick Preferences → Misc → Allow External Access.',
       open: 'Open Tasker',
     },
     appShortcuts: {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import React, { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow, ChoiceChip } from '../../components/Chip';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
@@ -51,6 +51,9 @@ export function ShortcutsScreen(): React.JSX.Element {
     () => toListEntries(chosenSection ? [chosenSection] : sections),
     [chosenSection, sections],
   );
+  const chipSections = sections.filter(
+    section => section.shortcuts.length > 0 || section === chosenSection,
+  );
 
   function handleShowAll(): void {
     setText('');
@@ -92,18 +95,14 @@ export function ShortcutsScreen(): React.JSX.Element {
           onChangeText={setText}
         />
       </View>
-      <ChipRow>
-        <ChoiceChip
-          label={t('shortcuts.list.allSources')}
-          isSelected={!chosenSection}
-          onSelect={() => setChosenSource(undefined)}
-        />
-        {sections
-          .filter(
-            section =>
-              section.shortcuts.length > 0 || section === chosenSection,
-          )
-          .map(({ source, shortcuts }) => (
+      {chipSections.length > 0 && (
+        <ChipRow>
+          <ChoiceChip
+            label={t('shortcuts.list.allSources')}
+            isSelected={!chosenSection}
+            onSelect={() => setChosenSource(undefined)}
+          />
+          {chipSections.map(({ source, shortcuts }) => (
             <ChoiceChip
               key={source}
               label={t('shortcuts.list.sourceCount', {
@@ -114,7 +113,8 @@ export function ShortcutsScreen(): React.JSX.Element {
               onSelect={() => setChosenSource(source)}
             />
           ))}
-      </ChipRow>
+        </ChipRow>
+      )}
       <View className="flex-1 px-3 pt-1">
         {entries.length > 0 ? (
           <ShortcutList
@@ -122,7 +122,12 @@ export function ShortcutsScreen(): React.JSX.Element {
             filterKey={`${chosenSource} ${query}`}
           />
         ) : (
-          emptyState
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="pb-6 pt-1"
+          >
+            {emptyState}
+          </ScrollView>
         )}
       </View>
     </Screen>

@@ -126,6 +126,14 @@ capture(
   'Text a number',
 );
 capture(
+  'editor-templates-no-match',
+  async page => {
+    await pressButtons(page, 'New shortcut', 'Use a template');
+    await page.getByLabel('Search templates').fill('zzzz');
+  },
+  'Nothing matches',
+);
+capture(
   'editor-template',
   async page => {
     await pressButtons(page, 'New shortcut', 'Use a template', /^Navigate/);

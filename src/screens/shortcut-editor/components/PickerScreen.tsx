@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import React, { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
@@ -12,6 +12,10 @@ import { ShortcutIcon } from '../../../components/ShortcutIcon';
 import { t } from '../../../i18n';
 import type { Icon } from '../../../model/icon';
 import { MAX_QUERY_LENGTH, normalizeText } from '../../../search';
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 24 },
+});
 
 export interface PickerOption {
   title: string;
@@ -68,7 +72,7 @@ export function PickerScreen({
   const matches = filterOptions(options, query);
   return (
     <Screen title={title} isScrollable={false}>
-      <View className="flex-1 gap-3 px-3 pb-3 pt-1">
+      <View className="flex-1 gap-3 px-3 pt-1">
         <SearchField
           variant="filter"
           placeholder={searchLabel}
@@ -77,20 +81,26 @@ export function PickerScreen({
           onChangeText={setQuery}
         />
         {matches.length === 0 ? (
-          <EmptyState
-            icon={SearchX}
-            title={t('shortcuts.pickers.noMatchTitle')}
-            message={t('shortcuts.pickers.noMatchMessage')}
-            action={{
-              label: t('shortcuts.pickers.clearSearch'),
-              onPress: () => setQuery(''),
-            }}
-          />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <EmptyState
+              icon={SearchX}
+              title={t('shortcuts.pickers.noMatchTitle')}
+              message={t('shortcuts.pickers.noMatchMessage')}
+              action={{
+                label: t('shortcuts.pickers.clearSearch'),
+                onPress: () => setQuery(''),
+              }}
+            />
+          </ScrollView>
         ) : (
           <FlashList
             data={matches}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
             renderItem={({ item, index }) => (
               <CardSegment
                 isFirst={index === 0}
