@@ -1,6 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import React from 'react';
+import React, { createContext, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
@@ -21,10 +25,20 @@ function SheetHandle(): React.JSX.Element {
   );
 }
 
+/** Keeps `footerComponent` stable, so that a render of the sheet does not remount its buttons. */
+const FooterContext = createContext<React.ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps): React.JSX.Element {
+  const footerBar = useContext(FooterContext);
+  return <BottomSheetFooter {...props}>{footerBar}</BottomSheetFooter>;
+}
+
 interface SheetProps {
   /** The title, unless `header` replaces it; screen readers always get it. */
   label: string;
   header?: React.ReactNode;
+  /** A row of main actions that stays visible while `children` scroll. */
+  footer?: React.ReactNode;
   onClose: () => void;
   children: React.ReactNode;
 }
@@ -33,35 +47,51 @@ interface SheetProps {
 export function Sheet({
   label,
   header,
+  footer,
   onClose,
   children,
 }: SheetProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = insets.bottom + 12;
+  const footerBar = footer ? (
+    <View
+      className="flex-row gap-3 border-t border-control bg-card px-4 pt-3"
+      style={{ paddingBottom }}
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
+
   return (
     <ModalLayer label={label} onClose={onClose}>
-      <BottomSheet
-        // By default the sheet is one accessibility element that hides its rows.
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        topInset={insets.top + TOP_MARGIN}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="mb-2 flex-row items-center gap-3 border-b border-control px-4 pb-3.5 pt-1">
-            {header ?? (
-              <AppText role="heading" variant="title" className="flex-1 px-1">
-                {label}
-              </AppText>
-            )}
-          </View>
-          {children}
-          <View style={{ height: insets.bottom + 12 }} />
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <FooterContext value={footerBar}>
+        <BottomSheet
+          // By default the sheet is one accessibility element that hides its rows.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + TOP_MARGIN}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          footerComponent={footer ? SheetFooter : undefined}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="mb-2 flex-row items-center gap-3 border-b border-control px-4 pb-3.5 pt-1">
+              {header ?? (
+                <AppText role="heading" variant="title" className="flex-1">
+                  {label}
+                </AppText>
+              )}
+            </View>
+            {children}
+            <View style={{ height: footer ? footerHeight : paddingBottom }} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
     </ModalLayer>
   );
 }
@@ -85,7 +115,7 @@ export function SheetAction({
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-action flex-row items-center gap-5 px-6 py-1"
+      className="min-h-action flex-row items-center gap-5 px-6 py-2"
     >
       <Icon size={22} color={isDestructive ? colors.danger : colors.muted} />
       <View className="flex-1">

@@ -28,6 +28,27 @@ captureScreen('backup-saved', async page => {
 captureScreen('backup-review', async page => {
   await pickFile(page, VERSION_1_TEXT);
   await expect(page.getByText('Restore this backup?')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Restore', exact: true }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
+captureScreen('backup-review-end', async page => {
+  await pickFile(page, VERSION_1_TEXT);
+  const restoreButton = page.getByRole('button', {
+    name: 'Restore',
+    exact: true,
+  });
+  await expect(restoreButton).toBeInViewport({ ratio: 1 });
+  const dialog = page.getByRole('dialog');
+  const lastRow = dialog.getByText('Settings and look', { exact: true });
+  await dialog.getByText('Your shortcuts').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    const rowBox = (await lastRow.boundingBox())!;
+    const buttonBox = (await restoreButton.boundingBox())!;
+    expect(rowBox.y + rowBox.height).toBeLessThan(buttonBox.y);
+  }).toPass({ timeout: 15_000 });
 });
 
 captureScreen(

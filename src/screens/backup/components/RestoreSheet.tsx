@@ -53,27 +53,35 @@ export function RestoreSheet({
     </View>
   );
 
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isDisabled={isRestoring}
+        className="flex-1"
+        onPress={onClose}
+      />
+      <Button
+        label={t('backup.restore')}
+        isBusy={isRestoring}
+        className="flex-1"
+        onPress={onConfirm}
+      />
+    </>
+  );
+
   return (
-    <Sheet label={t('backup.review.title')} header={header} onClose={onClose}>
-      <ContentList counts={countContents(backup)} />
-      <AppText variant="caption" color="muted" className="px-4">
+    <Sheet
+      label={t('backup.review.title')}
+      header={header}
+      footer={footer}
+      onClose={onClose}
+    >
+      <AppText variant="caption" className="px-4 pt-1.5">
         {effects.filter(Boolean).join(' ')}
       </AppText>
-      <View className="flex-row gap-3 px-4 pt-4">
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          isDisabled={isRestoring}
-          className="flex-1"
-          onPress={onClose}
-        />
-        <Button
-          label={t('backup.restore')}
-          isBusy={isRestoring}
-          className="flex-1"
-          onPress={onConfirm}
-        />
-      </View>
+      <ContentList counts={countContents(backup)} />
     </Sheet>
   );
 }
