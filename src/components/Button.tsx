@@ -37,7 +37,9 @@ export function Button({
   className = '',
   onPress,
 }: ButtonProps): React.JSX.Element {
-  const { surfaceClass, color } = VARIANTS[variant];
+  // A translucent accent surface leaves its label unreadable in dark mode.
+  const { surfaceClass, color } =
+    VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
   const iconColor = useTheme().colors[color];
   const sizeClass = size === 'large' ? 'min-h-[52px] px-5' : 'min-h-9 px-3.5';
 

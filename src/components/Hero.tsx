@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { TintName } from '../model/icon';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { useIsNarrow } from './useIsNarrow';
 
 interface HeroProps {
   icon: LucideIcon;
@@ -19,10 +20,15 @@ export function Hero({
   title,
   message,
 }: HeroProps): React.JSX.Element {
+  const isNarrow = useIsNarrow();
   return (
-    <View className="items-center gap-2 px-4 py-4">
-      <IconTile icon={icon} tint={tint} size={96} />
-      <AppText role="heading" variant="display" className="mt-5 text-center">
+    <View className={`items-center gap-2 ${isNarrow ? 'px-2 pb-1' : 'p-4'}`}>
+      <IconTile icon={icon} tint={tint} size={isNarrow ? 56 : 96} />
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'heading' : 'display'}
+        className={`text-center ${isNarrow ? 'mt-1' : 'mt-5'}`}
+      >
         {title}
       </AppText>
       <AppText color="muted" className="text-center">

@@ -120,7 +120,7 @@ export function RadioRow({
   const { colors } = useTheme();
   const indicator = (
     <View
-      className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-primary bg-primary' : 'border-outline'}`}
+      className={`h-6 w-6 items-center justify-center rounded-full border-2 ${isSelected ? 'border-primary bg-primary' : 'border-muted'}`}
     >
       {isSelected && (
         <Check size={14} strokeWidth={3} color={colors.onPrimary} />
