@@ -193,7 +193,7 @@ describe('Settings > Search in apps', () => {
     await pressControl(/^YouTube/);
     await fillField('Keywords', 'tube');
     await pressControl('Save');
-    await screen.findByText('yt, tube');
+    await screen.findByText('Keywords: yt, tube');
     await returnToSearch();
     await typeQuery('tube cats');
     expect(listRowTitles()[0]).toBe('Search YouTube for cats');

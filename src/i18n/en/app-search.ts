@@ -29,11 +29,13 @@ export const appSearch = {
     defaultHint: 'Enter uses it when nothing matches',
     apps: 'Your apps',
     appsHint:
-      'Drag to reorder. A keyword and a space, as in “yt lofi”, searches one app.',
+      'Drag to reorder. Start with a keyword, as in “yt lofi”, to search one app.',
     more: 'Not installed',
     moreFooter: 'These open in your browser.',
     showMore: 'Show {{count}} more',
     isDefault: 'Default',
+    keywords_one: 'Keyword: {{keywords}}',
+    keywords_other: 'Keywords: {{keywords}}',
     noKeyword: 'No keyword',
     defaultStaysOn: 'Choose another default search first.',
     webSearchStaysOn: 'Turn on another web search first.',
@@ -42,7 +44,7 @@ export const appSearch = {
     title: 'Edit search',
     newTitle: 'Add a search',
     name: 'Name',
-    namePlaceholder: 'Hacker News',
+    namePlaceholder: 'The site’s name',
     template: 'Search link',
     templatePlaceholder: 'https://example.com/search?q={q}',
     templateHint:

@@ -3,7 +3,7 @@ export const backup = {
   /** A Day.js format. */
   dateFormat: 'D MMM YYYY',
   dateTime: '{{date}}, {{time}}',
-  noBackup: 'No backup yet',
+  noBackup: 'No backup of this phone',
   noBackupHint: 'One file moves your setup to a new phone',
   lastBackup: 'Last backup',
   lastBackupDate: 'Last backup {{date}}',
@@ -29,7 +29,7 @@ export const backup = {
     title: 'Restore this backup?',
     savedAt: 'Saved {{date}}',
     effect:
-      'It is added to what you have, and nothing is deleted. Its settings and look replace the ones on this phone.',
+      'Its items are added to yours, and nothing is deleted. Its settings and look replace the ones on this phone.',
     suggestionsStayOff: 'Web suggestions stay off.',
     crashReportsStayOff: 'Crash reports stay off.',
   },
@@ -39,9 +39,9 @@ export const backup = {
   unmatched_one: '{{count, number}} contact or app not found yet',
   unmatched_other: '{{count, number}} contacts and apps not found yet',
   unmatchedMessage:
-    'Their pins, names and learning return by themselves once they are on this phone.',
+    'Pins, names and learning return once the contact or app is on this phone.',
   unmatchedNeedsContacts:
-    'Their pins, names and learning return once Keyhop can see them. Allow contacts in Sources.',
+    'Allow contacts in Sources to get their pins, names and learning back.',
   openSources: 'Open Sources',
   exportFailed: 'Backup not saved',
   exportFailure: {
@@ -59,8 +59,7 @@ export const backup = {
       'This backup was saved in another text encoding. Use the original, or save it as UTF-8.',
     newer_version:
       'This backup is from a newer version of Keyhop. Update the app, then try again.',
-    malformed:
-      'This backup is damaged: it is cut short or garbled. Try another copy.',
+    malformed: 'This backup is damaged or incomplete. Try another copy.',
     invalid:
       'This backup is damaged, or holds something that Keyhop does not accept (at {{path}}). Try another copy.',
     too_large:

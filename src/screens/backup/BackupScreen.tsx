@@ -37,6 +37,7 @@ export function BackupScreen(): React.JSX.Element {
           message={notice.message}
         />
       )}
+      <UnmatchedBanner />
       <Section>
         <LastBackupRow />
         <View className="gap-2 px-3.5 pb-3.5 pt-1">
@@ -57,7 +58,6 @@ export function BackupScreen(): React.JSX.Element {
           />
         </View>
       </Section>
-      <UnmatchedBanner />
       <Section title={t('backup.contentsHeading')} footer={t('backup.privacy')}>
         <ContentList counts={counts} />
       </Section>

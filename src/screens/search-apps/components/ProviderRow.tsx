@@ -14,7 +14,13 @@ import { providerChanged } from '../../../store/app-search/search-providers-slic
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 function describeProvider({ keywords, isDefault }: SearchProvider): string {
-  const keywordList = keywords.join(', ') || t('appSearch.list.noKeyword');
+  const keywordList =
+    keywords.length > 0
+      ? t('appSearch.list.keywords', {
+          count: keywords.length,
+          keywords: keywords.join(', '),
+        })
+      : t('appSearch.list.noKeyword');
   return isDefault
     ? `${keywordList} · ${t('appSearch.list.isDefault')}`
     : keywordList;
