@@ -151,8 +151,11 @@ test('a kill during the write leaves the previous data', async () => {
   const dataBefore = selectUserData(store.getState());
   const setItems = jest.spyOn(phone.services.storage, 'setItems');
   phone.update({ storageFailure: 'hang' });
+  // A real write timeout would outlive the test.
+  jest.useFakeTimers();
   void restoreDocument(createBackupDocument());
-  await new Promise(resolve => setTimeout(resolve, 0));
+  await jest.advanceTimersByTimeAsync(0);
+  jest.useRealTimers();
   expect(setItems).toHaveBeenCalled();
 
   const restarted = await startBackupRuntime({
