@@ -26,7 +26,7 @@ func runWorker(ctx context.Context, logger *slog.Logger) error {
 	}
 	defer store.Close()
 	triage.SetRedisLogger(logger)
-	worker, err := triage.NewWorker(settings, store, logger)
+	worker, err := triage.NewWorker(ctx, settings, store, logger)
 	if err != nil {
 		return err
 	}

@@ -91,14 +91,26 @@ func TestLoadWorkerDefaultsToEncryptedMail(t *testing.T) {
 	require.Equal(t, SMTPSecurityStartTLS, settings.SMTPSecurity)
 }
 
+func TestLoadWorkerAcceptsNoStaticKeys(t *testing.T) {
+	setWorkerEnvironment(t)
+	t.Setenv("S3_ACCESS_KEY_ID", "")
+	t.Setenv("S3_SECRET_ACCESS_KEY", "")
+
+	_, err := LoadWorker()
+
+	require.NoError(t, err)
+}
+
 func TestLoadWorkerNamesTheInvalidVariable(t *testing.T) {
 	for variable, value := range map[string]string{
-		"REDIS_URL":         "",
-		"POLL_INTERVAL":     "0s",
-		"S3_ENDPOINT":       "storage.example",
-		"SMTP_SECURITY":     "ssl",
-		"MAIL_TO":           "ana",
-		"MAIL_HOURLY_LIMIT": "-1",
+		"REDIS_URL":            "",
+		"POLL_INTERVAL":        "0s",
+		"S3_ENDPOINT":          "storage.example",
+		"S3_ACCESS_KEY_ID":     "",
+		"S3_SECRET_ACCESS_KEY": "",
+		"SMTP_SECURITY":        "ssl",
+		"MAIL_TO":              "ana",
+		"MAIL_HOURLY_LIMIT":    "-1",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			setWorkerEnvironment(t)

@@ -26,8 +26,8 @@ type Worker struct {
 	S3Bucket          string        `env:"S3_BUCKET,notEmpty"`
 	S3Region          string        `env:"S3_REGION" envDefault:"us-east-1"`
 	S3Endpoint        string        `env:"S3_ENDPOINT"`
-	S3AccessKeyID     string        `env:"S3_ACCESS_KEY_ID,notEmpty"`
-	S3SecretAccessKey string        `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
+	S3AccessKeyID     string        `env:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string        `env:"S3_SECRET_ACCESS_KEY"`
 	SMTPHost          string        `env:"SMTP_HOST,notEmpty"`
 	SMTPPort          int           `env:"SMTP_PORT" envDefault:"587"`
 	SMTPSecurity      SMTPSecurity  `env:"SMTP_SECURITY" envDefault:"starttls"`
@@ -54,6 +54,9 @@ func LoadWorker() (Worker, error) {
 	}
 	if settings.S3Endpoint != "" {
 		problems = append(problems, validateHTTPURL("S3_ENDPOINT", settings.S3Endpoint))
+	}
+	if (settings.S3AccessKeyID == "") != (settings.S3SecretAccessKey == "") {
+		problems = append(problems, errors.New("S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY must be set together"))
 	}
 	if settings.PollInterval <= 0 {
 		problems = append(problems, fmt.Errorf("POLL_INTERVAL must be positive, got %s", settings.PollInterval))

@@ -117,7 +117,7 @@ func (environment *testEnvironment) uploadSourceMap(content []byte) {
 }
 
 func (environment *testEnvironment) createWorker() *Worker {
-	worker, err := NewWorker(environment.settings, environment.store, slog.New(slog.NewTextHandler(environment.t.Output(), nil)))
+	worker, err := NewWorker(environment.t.Context(), environment.settings, environment.store, slog.New(slog.NewTextHandler(environment.t.Output(), nil)))
 	require.NoError(environment.t, err)
 	return worker
 }

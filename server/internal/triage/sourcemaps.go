@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
+	awsconfig "github.com/aws/aws-sdk-go-v2/config"
 	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
@@ -32,10 +33,27 @@ type sourceMapBucket struct {
 	cache  *expirable.LRU[string, *sourcemap.Consumer]
 }
 
-func newSourceMapBucket(settings config.Worker) *sourceMapBucket {
+// loadCredentialsProvider returns the static keys of settings, or else the SDK's default chain,
+// which requests credentials only when they are first needed.
+func loadCredentialsProvider(ctx context.Context, settings config.Worker) (aws.CredentialsProvider, error) {
+	if settings.S3AccessKeyID != "" {
+		return credentials.NewStaticCredentialsProvider(settings.S3AccessKeyID, settings.S3SecretAccessKey, ""), nil
+	}
+	awsSettings, err := awsconfig.LoadDefaultConfig(ctx, awsconfig.WithRegion(settings.S3Region))
+	if err != nil {
+		return nil, fmt.Errorf("load the default AWS credential chain: %w", err)
+	}
+	return awsSettings.Credentials, nil
+}
+
+func newSourceMapBucket(ctx context.Context, settings config.Worker) (*sourceMapBucket, error) {
+	credentialsProvider, err := loadCredentialsProvider(ctx, settings)
+	if err != nil {
+		return nil, err
+	}
 	options := s3.Options{
 		Region:      settings.S3Region,
-		Credentials: credentials.NewStaticCredentialsProvider(settings.S3AccessKeyID, settings.S3SecretAccessKey, ""),
+		Credentials: credentialsProvider,
 		// The queue retries the whole task.
 		RetryMaxAttempts: 1,
 	}
@@ -47,7 +65,7 @@ func newSourceMapBucket(settings config.Worker) *sourceMapBucket {
 		client: s3.New(options),
 		name:   settings.S3Bucket,
 		cache:  expirable.NewLRU[string, *sourcemap.Consumer](sourceMapCacheCapacity, nil, sourceMapCacheTTL),
-	}
+	}, nil
 }
 
 func (bucket *sourceMapBucket) getSourceMap(ctx context.Context, appVersion string) (*sourcemap.Consumer, error) {

@@ -29,7 +29,7 @@ type Worker struct {
 }
 
 // NewWorker returns a Worker without connecting to any service.
-func NewWorker(settings config.Worker, store *storage.Store, logger *slog.Logger) (*Worker, error) {
+func NewWorker(ctx context.Context, settings config.Worker, store *storage.Store, logger *slog.Logger) (*Worker, error) {
 	redis, err := asynq.ParseRedisURI(settings.RedisURL)
 	if err != nil {
 		// The parser's error can quote the password.
@@ -39,12 +39,16 @@ func NewWorker(settings config.Worker, store *storage.Store, logger *slog.Logger
 	if err != nil {
 		return nil, err
 	}
+	sourceMaps, err := newSourceMapBucket(ctx, settings)
+	if err != nil {
+		return nil, err
+	}
 	return &Worker{
 		settings:   settings,
 		logger:     logger,
 		store:      store,
 		redis:      redis,
-		sourceMaps: newSourceMapBucket(settings),
+		sourceMaps: sourceMaps,
 		mailer:     mailer,
 	}, nil
 }
