@@ -13,7 +13,7 @@ export function Card({
   );
 }
 
-interface CardSegmentProps {
+export interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
   /** Keeps its size and its views, and shows nothing. */
@@ -31,7 +31,7 @@ export function CardSegment({
   return (
     <View
       aria-hidden={isBlank}
-      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''} ${isBlank ? 'invisible' : ''}`}
+      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''} ${isBlank ? 'native:pointer-events-none invisible' : ''}`}
     >
       {children}
     </View>

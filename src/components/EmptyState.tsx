@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { t } from '../i18n';
@@ -8,9 +7,10 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
+import type { LineIconSource } from './LineIcon';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: LineIconSource;
   tint?: TintName;
   title: string;
   message: string;

@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
+import { LineIcon, type LineIconSource } from './LineIcon';
 import { Touchable } from './Touchable';
 
 const ICON_COLORS = {
@@ -11,13 +11,13 @@ const ICON_COLORS = {
 } as const;
 
 interface ButtonIconProps {
-  icon: LucideIcon;
+  icon: LineIconSource;
   variant?: keyof typeof ICON_COLORS;
 }
 
 /** Memoized, because a result's buttons get new handlers on each keystroke. */
 const ButtonIcon = memo(function ButtonIconContent({
-  icon: Icon,
+  icon,
   variant = 'plain',
 }: ButtonIconProps): React.JSX.Element {
   const { colors } = useTheme();
@@ -26,7 +26,11 @@ const ButtonIcon = memo(function ButtonIconContent({
     <View
       className={`h-10 w-10 items-center justify-center rounded-pill ${isTonal ? 'bg-primary-tonal' : 'bg-transparent'}`}
     >
-      <Icon size={isTonal ? 19 : 22} color={colors[ICON_COLORS[variant]]} />
+      <LineIcon
+        icon={icon}
+        size={isTonal ? 19 : 22}
+        color={colors[ICON_COLORS[variant]]}
+      />
     </View>
   );
 });

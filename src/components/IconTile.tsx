@@ -1,20 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import React from 'react';
 import { View } from 'react-native';
 import type { TintName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
+import { LineIcon, type LineIconSource } from './LineIcon';
 
 export const ICON_SIZE = 40;
 
 interface IconTileProps {
-  icon: LucideIcon;
+  icon: LineIconSource;
   /** The accent when left out. */
   tint?: TintName;
   size?: number;
 }
 
 export function IconTile({
-  icon: Icon,
+  icon,
   tint,
   size = ICON_SIZE,
 }: IconTileProps): React.JSX.Element {
@@ -33,7 +33,7 @@ export function IconTile({
         backgroundColor: soft,
       }}
     >
-      <Icon size={size / 2} color={strong} />
+      <LineIcon icon={icon} size={size / 2} color={strong} />
     </View>
   );
 }

@@ -1,12 +1,30 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
+import React, { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
+import { LineIcon } from './LineIcon';
 import { ThemedInput, type ThemedInputProps } from './TextField';
 import { useIsNarrow } from './useIsNarrow';
+
+interface ClearButtonProps {
+  onChangeText: (text: string) => void;
+}
+
+const ClearButton = memo(function ClearButtonContent({
+  onChangeText,
+}: ClearButtonProps): React.JSX.Element {
+  return (
+    <IconButton
+      icon={X}
+      variant="muted"
+      label={t('common.clear')}
+      onPress={() => onChangeText('')}
+    />
+  );
+});
 
 interface SearchFieldProps extends ThemedInputProps {
   /** `search` is the main pill; `filter` narrows a list on another screen. */
@@ -23,11 +41,14 @@ export function SearchField({
   const { colors } = useTheme();
   const isSearch = variant === 'search';
   const isPlaceholderShort = useIsNarrow() && isSearch;
+  // Deferred, so that mounting it does not delay the first letter's results.
+  const hasClearButton = useDeferredValue(inputProps.value !== '');
   return (
     <View
       className={`flex-row items-center gap-3 bg-card pl-4 pr-1 ${isSearch ? 'min-h-14 rounded-pill' : 'rounded-card'}`}
     >
-      <Search
+      <LineIcon
+        icon={Search}
         size={isSearch ? 22 : 19}
         color={isSearch ? colors.primary : colors.muted}
       />
@@ -43,14 +64,7 @@ export function SearchField({
           isPlaceholderShort ? t('common.tabs.Search') : inputProps.placeholder
         }
       />
-      {inputProps.value !== '' && (
-        <IconButton
-          icon={X}
-          variant="muted"
-          label={t('common.clear')}
-          onPress={() => inputProps.onChangeText('')}
-        />
-      )}
+      {hasClearButton && <ClearButton onChangeText={inputProps.onChangeText} />}
     </View>
   );
 }

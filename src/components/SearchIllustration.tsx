@@ -7,7 +7,7 @@ import type { GlyphName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { GLYPHS } from './glyphs';
+import { LineIcon } from './LineIcon';
 import {
   type Highlights,
   type ShortcutAppearance,
@@ -49,14 +49,11 @@ export function SearchIllustration({
     if (!showActionButtons || buttonGlyphs.length === 0) {
       return index === 0 && <CornerDownLeft size={18} color={colors.primary} />;
     }
-    return buttonGlyphs.map(glyph => {
-      const Glyph = GLYPHS[glyph];
-      return (
-        <View key={glyph} className="-ml-1 rounded-pill bg-primary-tonal p-2.5">
-          <Glyph size={19} color={colors.primary} />
-        </View>
-      );
-    });
+    return buttonGlyphs.map(glyph => (
+      <View key={glyph} className="-ml-1 rounded-pill bg-primary-tonal p-2.5">
+        <LineIcon icon={glyph} size={19} color={colors.primary} />
+      </View>
+    ));
   }
 
   return (

@@ -3,12 +3,12 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { LucideIcon } from 'lucide-react-native';
 import React, { createContext, useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
+import { LineIcon, type LineIconSource } from './LineIcon';
 import { ModalLayer } from './ModalLayer';
 import { Touchable } from './Touchable';
 
@@ -97,7 +97,7 @@ export function Sheet({
 }
 
 interface SheetActionProps {
-  icon: LucideIcon;
+  icon: LineIconSource;
   label: string;
   detail?: string;
   isDestructive?: boolean;
@@ -105,7 +105,7 @@ interface SheetActionProps {
 }
 
 export function SheetAction({
-  icon: Icon,
+  icon,
   label,
   detail,
   isDestructive = false,
@@ -117,7 +117,11 @@ export function SheetAction({
       onPress={onPress}
       className="min-h-action flex-row items-center gap-5 px-6 py-2"
     >
-      <Icon size={22} color={isDestructive ? colors.danger : colors.muted} />
+      <LineIcon
+        icon={icon}
+        size={22}
+        color={isDestructive ? colors.danger : colors.muted}
+      />
       <View className="flex-1">
         <AppText
           variant="title"

@@ -3,8 +3,8 @@ import { Image, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Icon } from '../model/icon';
 import { getAvatarColor, getInitials } from './avatar';
-import { GLYPHS } from './glyphs';
 import { ICON_SIZE, IconTile } from './IconTile';
+import { LineIcon } from './LineIcon';
 
 interface DiscProps {
   size: number;
@@ -34,7 +34,7 @@ function Initials({ name, size }: InitialsProps): React.JSX.Element {
   return (
     <Disc size={size} color={getAvatarColor(name)}>
       {initials === '' ? (
-        <GLYPHS.user size={size / 2} color="white" />
+        <LineIcon icon="user" size={size / 2} color="white" />
       ) : (
         <Text
           allowFontScaling={false}
@@ -61,7 +61,7 @@ export const ShortcutIcon = memo(function ShortcutIconContent({
   const [failedUri, setFailedUri] = useState<string>();
 
   if (icon.type === 'glyph') {
-    return <IconTile icon={GLYPHS[icon.glyph]} tint={icon.tint} size={size} />;
+    return <IconTile icon={icon.glyph} tint={icon.tint} size={size} />;
   }
   if (icon.type === 'brand') {
     return (
@@ -79,7 +79,7 @@ export const ShortcutIcon = memo(function ShortcutIconContent({
     return isAvatar ? (
       <Initials name={icon.name} size={size} />
     ) : (
-      <IconTile icon={GLYPHS['app-window']} tint="gray" size={size} />
+      <IconTile icon="app-window" tint="gray" size={size} />
     );
   }
   const borderRadius = isAvatar ? size / 2 : 0;

@@ -1,10 +1,16 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
-import React from 'react';
+import React, {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+} from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { GlyphName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
-import { GLYPHS } from './glyphs';
 import { IconButton } from './IconButton';
+import { LineIcon } from './LineIcon';
 import { ShortcutSummary, type ShortcutSummaryProps } from './ShortcutSummary';
 import { Touchable } from './Touchable';
 import { useIsNarrow } from './useIsNarrow';
@@ -15,14 +21,75 @@ export interface RowButton {
   onPress: () => void;
 }
 
-interface ShortcutRowProps extends ShortcutSummaryProps {
+interface RowContent {
+  summary: React.ReactNode;
+  buttons: readonly RowButton[];
+}
+
+/** Hands the content past the frame, which then does not render when a list reuses the row. */
+const ContentContext = createContext<RowContent>({
+  summary: null,
+  buttons: [],
+});
+
+function RowSummary(): React.ReactNode {
+  return useContext(ContentContext).summary;
+}
+
+function RowButtons(): React.ReactNode {
+  const { buttons } = useContext(ContentContext);
+  // Mounting buttons costs more than the rest of a reused row, so added ones follow its paint.
+  const shownButtons = buttons.slice(0, useDeferredValue(buttons.length));
+  return (
+    shownButtons.length > 0 && (
+      <View className="-ml-2.5 mr-2 flex-row">
+        {shownButtons.map((button, index) => (
+          <IconButton
+            key={index}
+            variant="tonal"
+            icon={button.glyph}
+            label={button.label}
+            onPress={button.onPress}
+          />
+        ))}
+      </View>
+    )
+  );
+}
+
+interface RowFrameProps {
   /** Tints the row that Enter opens. */
   isEnterTarget?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+const RowFrame = memo(function RowFrameContent({
+  isEnterTarget,
+  ...pressHandlers
+}: RowFrameProps): React.JSX.Element {
+  return (
+    <View
+      testID={isEnterTarget ? 'enter-target' : undefined}
+      // A tap that just misses a button would close the overlay as a tap outside.
+      onStartShouldSetResponder={() => true}
+      className={`flex-row items-center ${isEnterTarget ? 'bg-primary-soft' : 'bg-card'}`}
+    >
+      <Touchable
+        {...pressHandlers}
+        className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-1.5"
+      >
+        <RowSummary />
+      </Touchable>
+      <RowButtons />
+    </View>
+  );
+});
+
+interface ShortcutRowProps extends ShortcutSummaryProps, RowFrameProps {
   buttons?: readonly RowButton[];
   /** Marks after the text, such as a pin or a chevron. Not controls. */
   trailing?: React.ReactNode;
-  onPress: () => void;
-  onLongPress?: () => void;
 }
 
 export function ShortcutRow({
@@ -38,35 +105,25 @@ export function ShortcutRow({
   const shownButtons = showActionButtons
     ? buttons.slice(0, maxButtonCount)
     : [];
-  const hasButtons = shownButtons.length > 0;
+  const summary = (
+    <>
+      <ShortcutSummary {...summaryProps} />
+      {trailing}
+      {isEnterTarget && shownButtons.length === 0 && (
+        <LineIcon icon={CornerDownLeft} size={18} color={colors.primary} />
+      )}
+    </>
+  );
+  const handlePress = useLatestCallback(onPress);
+  const handleLongPress = useLatestCallback(() => onLongPress?.());
 
   return (
-    <View
-      testID={isEnterTarget ? 'enter-target' : undefined}
-      // A tap that just misses a button would close the overlay as a tap outside.
-      onStartShouldSetResponder={() => true}
-      className={`flex-row items-center ${isEnterTarget ? 'bg-primary-soft' : 'bg-card'} ${hasButtons ? 'pr-2' : ''}`}
-    >
-      <Touchable
-        onPress={onPress}
-        onLongPress={onLongPress}
-        className={`min-h-row flex-1 flex-row items-center gap-3 py-1.5 pl-3.5 ${hasButtons ? 'pr-1' : 'pr-3.5'}`}
-      >
-        <ShortcutSummary {...summaryProps} />
-        {trailing}
-        {isEnterTarget && !hasButtons && (
-          <CornerDownLeft size={18} color={colors.primary} />
-        )}
-      </Touchable>
-      {shownButtons.map((button, index) => (
-        <IconButton
-          key={index}
-          variant="tonal"
-          icon={GLYPHS[button.glyph]}
-          label={button.label}
-          onPress={button.onPress}
-        />
-      ))}
-    </View>
+    <ContentContext value={{ summary, buttons: shownButtons }}>
+      <RowFrame
+        isEnterTarget={isEnterTarget}
+        onPress={handlePress}
+        onLongPress={onLongPress && handleLongPress}
+      />
+    </ContentContext>
   );
 }

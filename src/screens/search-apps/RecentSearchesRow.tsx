@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { RETENTION_DAY_COUNT } from '../../app-search/recent-searches';
-import { GLYPHS } from '../../components/glyphs';
 import { IconTile } from '../../components/IconTile';
 import { NavigationRow } from '../../components/ListRow';
 import { t } from '../../i18n';
@@ -12,7 +11,7 @@ export function RecentSearchesRow(): React.JSX.Element {
   const count = useRecentSearches().length;
   return (
     <NavigationRow
-      leading={<IconTile icon={GLYPHS.history} tint="orange" />}
+      leading={<IconTile icon="history" tint="orange" />}
       title={t('appSearch.recent.title')}
       subtitle={t('appSearch.recent.summary', {
         count,

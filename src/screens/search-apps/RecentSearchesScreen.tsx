@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
-import { GLYPHS } from '../../components/glyphs';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { clearRecentSearches } from '../../store/app-search/recent-search-thunks';
@@ -39,7 +38,7 @@ export function RecentSearchesScreen(): React.JSX.Element {
     return (
       <Screen title={t('appSearch.recent.title')}>
         <EmptyState
-          icon={GLYPHS.history}
+          icon="history"
           tint="orange"
           title={t('appSearch.recent.emptyTitle')}
           message={t('appSearch.recent.emptyMessage', { dayCount })}

@@ -15,7 +15,7 @@ import { useSubmit } from '../hooks/useSubmit';
 import type { ShortcutSelection } from '../result-row';
 import { AppRow } from './AppRow';
 import { Deferred } from './Deferred';
-import { Layer } from './Layer';
+import { DeferredReveal } from './DeferredReveal';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
 import { ShortcutSheet } from './ShortcutSheet';
@@ -115,45 +115,51 @@ export function SearchPanel({
           onSubmitEditing={event => submitText(event.nativeEvent.text)}
         />
       </TapBarrier>
-      <View className="flex-1">
-        <Layer isShown={hasQuery} className={`gap-3 ${directionClass}`}>
-          <Deferred>
-            <SuggestionRow
-              query={scope?.query ?? text.trim()}
-              scopedProvider={scope?.provider}
-              isEdited={isEdited}
-              isInputBelow={isReversed}
-              runLaunch={runLaunch}
-              onFill={handleFill}
-            />
-          </Deferred>
-          <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
-            <View className="flex-1">
-              <ResultList query={text} rows={rows} isReversed={isReversed} />
-              {hasQuery && rows.length === 0 && (
-                <StackedCards isReversed={isReversed}>
-                  <NoResults isCompact={isCompact} />
-                </StackedCards>
-              )}
-              {hasQuery && isFocused && (
-                <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
-              )}
-            </View>
+      <View className={`flex-1 gap-3 ${directionClass}`}>
+        <Deferred>
+          <SuggestionRow
+            query={scope?.query ?? text.trim()}
+            scopedProvider={scope?.provider}
+            hasText={hasQuery}
+            isEdited={isEdited}
+            isInputBelow={isReversed}
+            runLaunch={runLaunch}
+            onFill={handleFill}
+          />
+        </Deferred>
+        <View className={`flex-1 ${isCompact ? 'gap-2' : 'gap-3'}`}>
+          <View className="flex-1">
+            <ResultList query={text} rows={rows} isReversed={isReversed} />
+            {hasQuery && rows.length === 0 && (
+              <StackedCards isReversed={isReversed}>
+                <NoResults isCompact={isCompact} />
+              </StackedCards>
+            )}
+            {hasQuery && isFocused && (
+              <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
+            )}
+          </View>
+          <DeferredReveal isShown={hasQuery}>
             <AppRow
               key={launchCount}
               isCompact={isCompact}
               getText={getText}
               runLaunch={runLaunch}
             />
-          </View>
-        </Layer>
-        {!hasQuery && (
-          <StartView
-            isOverlay={isOverlay}
-            isReversed={isReversed}
-            createRow={shortcut => createRow(shortcut, '')}
-          />
-        )}
+          </DeferredReveal>
+        </View>
+        {/* The first letter hides the start view, and unmounts it after the paint. */}
+        <View className={hasQuery ? 'hidden' : 'absolute inset-0'}>
+          <Deferred>
+            {!hasQuery && (
+              <StartView
+                isOverlay={isOverlay}
+                isReversed={isReversed}
+                createRow={shortcut => createRow(shortcut, '')}
+              />
+            )}
+          </Deferred>
+        </View>
       </View>
       {selection && (
         <ShortcutSheet

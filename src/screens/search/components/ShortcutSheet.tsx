@@ -1,6 +1,5 @@
 import React from 'react';
 import { View } from 'react-native';
-import { GLYPHS } from '../../../components/glyphs';
 import { Sheet, SheetAction } from '../../../components/Sheet';
 import { ShortcutSummary } from '../../../components/ShortcutSummary';
 import { t } from '../../../i18n';
@@ -41,7 +40,7 @@ export function ShortcutSheet({
   const sheetActions = useSheetActions(shortcut);
   const { appShortcuts, systemActions } = useAppActions(shortcut, runLaunch);
   const ownActions = (shortcut.actions ?? []).map(action => ({
-    icon: GLYPHS[action.glyph],
+    icon: action.glyph,
     label: action.label,
     detail: action.detail,
     onPress: () =>

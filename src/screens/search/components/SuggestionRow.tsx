@@ -12,12 +12,14 @@ import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
 import { TapBarrier } from './TapBarrier';
 
 interface SuggestionRowProps extends SuggestionChipsProps {
+  hasText: boolean;
   /** False for text that another app handed in. */
   isEdited: boolean;
 }
 
 /** The chips, or the one-time offer of them. Its height is fixed, so results never shift. */
 export function SuggestionRow({
+  hasText,
   isEdited,
   ...chipProps
 }: SuggestionRowProps): React.JSX.Element | null {
@@ -34,7 +36,7 @@ export function SuggestionRow({
       {isOnline && isOn && isEdited && canSendQuery(chipProps.query) && (
         <SuggestionChips {...chipProps} />
       )}
-      {isOnline && !isOn && (
+      {isOnline && !isOn && hasText && (
         <ChipRow>
           <SplitChip
             icon={Sparkles}

@@ -3,7 +3,7 @@ import React, { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { GLYPHS } from '../../../components/glyphs';
+import { LineIcon } from '../../../components/LineIcon';
 import { RadioRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
@@ -42,7 +42,6 @@ const GlyphOption = memo(function GlyphOptionContent({
   onSelect,
 }: GlyphOptionProps): React.JSX.Element {
   const { colors } = useTheme();
-  const Glyph = GLYPHS[glyph];
   const { strong } = colors.tints[tint];
   return (
     <Touchable
@@ -56,7 +55,11 @@ const GlyphOption = memo(function GlyphOptionContent({
         className="h-11 w-11 items-center justify-center rounded-pill"
         style={isSelected ? { backgroundColor: strong } : undefined}
       >
-        <Glyph size={22} color={isSelected ? colors.card : strong} />
+        <LineIcon
+          icon={glyph}
+          size={22}
+          color={isSelected ? colors.card : strong}
+        />
       </View>
     </Touchable>
   );

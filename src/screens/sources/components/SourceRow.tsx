@@ -1,5 +1,4 @@
 import React from 'react';
-import { GLYPHS } from '../../../components/glyphs';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow, SwitchRow } from '../../../components/ListRow';
 import { t } from '../../../i18n';
@@ -61,7 +60,7 @@ export function SourceRow({ id }: SourceRowProps): React.JSX.Element {
   const content = {
     title: t(`common.sourceNames.${id}`),
     subtitle: describeStatus(status, itemCount),
-    leading: <IconTile icon={GLYPHS[glyph]} tint={tint} />,
+    leading: <IconTile icon={glyph} tint={tint} />,
   };
 
   return isOn && permission && status === 'needs_permission' ? (
