@@ -36,7 +36,7 @@ function saveOnChange({ store, environment }: Runtime): void {
 
 async function createRuntime(services: Services): Promise<Runtime> {
   saveUncaughtErrors(services.crashLog);
-  const sliceStorage = new SliceStorage(services.storage);
+  const sliceStorage = new SliceStorage(services.storage, commitState);
 
   async function commitState(): Promise<boolean> {
     // With this engine a flush stages each change at once and writes nothing.

@@ -25,7 +25,11 @@ export class SliceStorage {
   private readonly damagedRows: DamagedRow[] = [];
   private lastTask: Promise<void> = Promise.resolve();
 
-  constructor(storage: Storage) {
+  /** `onLateWrite` must commit: a write that timed out has completed, and may have replaced a later one. */
+  constructor(
+    storage: Storage,
+    private readonly onLateWrite: () => void,
+  ) {
     this.rows = new RowStorage(storage);
   }
 
@@ -96,46 +100,40 @@ export class SliceStorage {
       ([key, state]) =>
         !this.unreadSchemas.has(key) &&
         !this.damagedRows.some(row => row.key === key) &&
-        !shallowEqual(state, this.storedStates.get(key)),
+        !this.isStored(key, state),
     );
     if (changes.length === 0) {
       return;
     }
-    const write = this.rows.writeTexts(
-      new Map(
-        changes.map(([key, state]) => [
-          key,
-          JSON.stringify({ version: STORAGE_VERSION, state }),
-        ]),
-      ),
-    );
+    const write = this.writeStates(changes);
     const isWritten = await resolveWithTimeout(
       write.then(() => true),
       WRITE_TIMEOUT_MS,
     );
     if (!isWritten) {
-      this.abandonWrite(
-        write,
-        changes.map(([key]) => key),
-      );
+      // These rows may now hold either state, so the next commit writes them.
+      changes
+        .filter(([key, state]) => !this.isStored(key, state))
+        .forEach(([key]) => this.storedStates.delete(key));
+      // A late failure was already reported as the timeout.
+      write.then(this.onLateWrite, () => {});
       throw new Error(`write exceeded ${WRITE_TIMEOUT_MS} ms`);
     }
-    changes.forEach(([key, state]) => this.storedStates.set(key, state));
   }
 
-  /** `write` may have changed the rows of `keys`, or may yet replace a later write's. */
-  private abandonWrite(write: Promise<void>, keys: string[]): void {
-    const invalidateRows = (): void =>
-      keys.forEach(key => this.storedStates.delete(key));
-    invalidateRows();
-    write
-      .then(() =>
-        this.enqueueTask(() => {
-          invalidateRows();
-          return this.writeChanges();
-        }),
-      )
-      // The next commit writes the invalidated rows, and reports its own failure.
-      .catch(() => {});
+  private isStored(key: string, state: object): boolean {
+    return shallowEqual(state, this.storedStates.get(key));
+  }
+
+  private async writeStates(states: [string, object][]): Promise<void> {
+    await this.rows.writeTexts(
+      new Map(
+        states.map(([key, state]) => [
+          key,
+          JSON.stringify({ version: STORAGE_VERSION, state }),
+        ]),
+      ),
+    );
+    states.forEach(([key, state]) => this.storedStates.set(key, state));
   }
 }

@@ -2,6 +2,8 @@ import { createFakePhone } from '../../../test/fakes';
 import { createCustomShortcut } from '../../../test/support/custom-shortcuts';
 import { saveCustomShortcut } from '../custom-shortcuts/save-shortcut';
 import { loadRuntime } from '../runtime';
+import { pinChanged } from '../search/customizations-slice';
+import { WRITE_TIMEOUT_MS } from './slice-storage';
 
 const DRAFT = createCustomShortcut('Team wiki');
 const LONG_DURATION_MS = 60_000;
@@ -81,4 +83,40 @@ test('a write that never settles is reported as a write failure', async () => {
   void environment.saveState();
   await jest.advanceTimersByTimeAsync(LONG_DURATION_MS);
   expect(store.getState().storageStatus.hasWriteFailure).toBe(true);
+});
+
+/** Pins two items on a phone whose every write ends just after the timeout. */
+async function pinWithSlowStorage() {
+  const phone = createFakePhone();
+  const { store, environment } = await loadRuntime(phone.services);
+  await environment.saveState();
+  jest.useFakeTimers();
+  const { storage } = phone.services;
+  const { setItems } = storage;
+  const writeSpy = jest
+    .spyOn(storage, 'setItems')
+    .mockImplementation(async rows => {
+      await new Promise(resolve =>
+        setTimeout(resolve, WRITE_TIMEOUT_MS + 1000),
+      );
+      await setItems(rows);
+    });
+  for (const id of ['app:first', 'app:second']) {
+    store.dispatch(pinChanged({ id, isPinned: true }));
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+  await jest.advanceTimersByTimeAsync(LONG_DURATION_MS);
+  return { store, writeSpy };
+}
+
+test('late writes stop once the state is stored', async () => {
+  const { writeSpy } = await pinWithSlowStorage();
+  writeSpy.mockClear();
+  await jest.advanceTimersByTimeAsync(LONG_DURATION_MS);
+  expect(writeSpy).not.toHaveBeenCalled();
+});
+
+test('a late write of the current state ends the write failure', async () => {
+  const { store } = await pinWithSlowStorage();
+  expect(store.getState().storageStatus.hasWriteFailure).toBe(false);
 });
