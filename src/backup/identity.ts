@@ -121,6 +121,15 @@ export class IdentityIndex {
 
   /** The id that `identity` has on this phone; undefined when it is absent or ambiguous. */
   findLocalId(identity: Identity): string | undefined {
+    const candidates = this.listCandidates(identity);
+    const className = getClassName(identity);
+    const sameActivityId =
+      className &&
+      findOnlyId(candidates.filter(entry => getClassName(entry) === className));
+    // It goes first, because a package's id can name another activity on this phone.
+    if (sameActivityId) {
+      return sameActivityId;
+    }
     // An equal id alone proves nothing: another phone may give it to another contact.
     const sameIdEntry = this.identitiesById.get(identity.id);
     if (
@@ -130,14 +139,7 @@ export class IdentityIndex {
     ) {
       return identity.id;
     }
-    const candidates = this.listCandidates(identity);
-    const className = getClassName(identity);
-    const sameActivityId =
-      className &&
-      findOnlyId(candidates.filter(entry => getClassName(entry) === className));
-    return (
-      sameActivityId || (identity.isUnique ? findOnlyId(candidates) : undefined)
-    );
+    return identity.isUnique ? findOnlyId(candidates) : undefined;
   }
 
   /** Moves a work app's target to this phone's profile, if only one has the app. */

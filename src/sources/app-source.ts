@@ -50,13 +50,13 @@ function createAppId(
 /**
  * A package's only activity becomes its main activity, and stays so beside later
  * ones. If it is removed, the first replaces it. A package that has always had
- * several activities has none.
+ * several activities has none. An absent package keeps its own, as it may return.
  */
 function findMainActivities(
   apps: readonly InstalledApp[],
   previous: MainActivities,
 ): MainActivities {
-  const mainActivities: Record<string, string> = {};
+  const mainActivities: Record<string, string> = { ...previous };
   for (const [packageId, activities] of groupBy(apps, createPackageId)) {
     if (activities.length === 1 || packageId in previous) {
       const main = activities.find(

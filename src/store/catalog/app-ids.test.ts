@@ -49,6 +49,7 @@ describe.each([
   ['a second activity', [['Inbox'], ['Chat', 'Inbox']], 'Inbox'],
   ['the removal of the other activity', [['Chat', 'Inbox'], ['Inbox']], 'Inbox'],
   ['a removal and its reversal', [['Chat', 'Inbox'], ['Inbox'], ['Chat', 'Inbox']], 'Inbox'],
+  ['a time without the app', [['Inbox'], ['Chat', 'Inbox'], [], ['Chat', 'Inbox']], 'Inbox'],
   ['an icon switch through two activities', [['Inbox'], ['Dark', 'Inbox'], ['Dark']], 'Dark'],
   ['a replacement by two new activities', [['Inbox'], ['Home', 'Chat']], 'Home'],
   ['the removal of its own activity', [['Chat', 'Inbox'], ['Chat']], undefined],
@@ -90,4 +91,14 @@ test('references without a stored main activity move to the first activity', asy
     storage,
   });
   expect(findReferencedActivity(restarted)).toBe('Inbox');
+});
+
+test('a restore finds the activity on a phone with another main activity', async () => {
+  const both = createActivities(['Chat', 'Inbox']);
+  const oldPhone = await startWithReferences(createActivities(['Inbox']));
+  await oldPhone.loadDevice(both);
+  const newPhone = await startBackupRuntime(createActivities(['Chat']));
+  await newPhone.loadDevice(both);
+  await newPhone.restoreDocument(await oldPhone.exportDocument());
+  expect(findReferencedActivity(newPhone)).toBe('Inbox');
 });
