@@ -86,10 +86,11 @@ export function listPhoneDigitKeys(digits: string): number[] {
  */
 export function listRepeatedInitialKeys(initials: string): number[] {
   const keys: number[] = [];
-  for (let index = 1; index < initials.length; index++) {
-    const initial = initials[index];
-    if (initials.indexOf(initial) < index) {
-      const count = initials.slice(0, index).split(initial).length;
+  const counts = new Map<string, number>();
+  for (const initial of initials.split('')) {
+    const count = (counts.get(initial) ?? 0) + 1;
+    counts.set(initial, count);
+    if (count > 1) {
       keys.push(
         createKey(KeyKind.repeatedInitial, initial, 1) + count * WEIGHTS[1],
       );
