@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import React from 'react';
 import { ScrollView, View } from 'react-native';
@@ -6,6 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastSlot } from './ToastProvider';
+
+/** In dp. */
+const TOAST_MARGIN = 12;
 
 interface ScreenFrameProps {
   /** A tab leaves the bottom inset to the tab bar. */
@@ -28,6 +32,21 @@ export function ScreenFrame({
   return (
     <View className="flex-1 bg-background" style={padding}>
       {children}
+    </View>
+  );
+}
+
+interface ScreenBodyProps {
+  children: React.ReactNode;
+}
+
+/** The area between header and footer. While focused, it shows toasts at its bottom edge. */
+export function ScreenBody({ children }: ScreenBodyProps): React.JSX.Element {
+  const isFocused = useIsFocused();
+  return (
+    <View className="flex-1">
+      {children}
+      {isFocused && <ToastSlot edge="bottom" edgeOffset={TOAST_MARGIN} />}
     </View>
   );
 }
@@ -78,16 +97,18 @@ export function Screen({
         </AppText>
         {headerAction}
       </View>
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow gap-3 px-3 pb-6 pt-1"
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      <ScreenBody>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow gap-3 px-3 pb-6 pt-1"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </ScreenBody>
       {footer && <View className="gap-1 px-4 py-3">{footer}</View>}
     </ScreenFrame>
   );

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 
-/** Clears the tab bar, a screen's footer and a search field at the bottom, in dp. */
+/** Clears the tab bar or a search field at the bottom, in dp. */
 const BOTTOM_OFFSET = 84;
 
 export interface ToastContent {
@@ -18,6 +18,8 @@ export interface ToastContent {
 interface ToastProps extends ToastContent {
   /** The parent's edge at which it sits. Without one, the parent is the window. */
   edge?: 'top' | 'bottom';
+  /** The distance from `edge`, in dp. */
+  edgeOffset?: number;
   onDismiss: () => void;
 }
 
@@ -25,10 +27,11 @@ export function Toast({
   message,
   action,
   edge,
+  edgeOffset = 0,
   onDismiss,
 }: ToastProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
-  const offset = edge ? 0 : insets.bottom + BOTTOM_OFFSET;
+  const offset = edge ? edgeOffset : insets.bottom + BOTTOM_OFFSET;
   return (
     <View
       testID="toast"

@@ -8,7 +8,9 @@ const ToastContext = createContext<(content: ToastContent | null) => void>(
   () => {},
 );
 const ContentContext = createContext<ToastContent | null>(null);
-const SlotContext = createContext<(hasSlot: boolean) => void>(() => {});
+const SlotContext = createContext<React.Dispatch<React.SetStateAction<number>>>(
+  () => {},
+);
 
 /** Returns the function that shows a toast, in place of any earlier one. */
 export function useToast(): (content: ToastContent) => void {
@@ -17,22 +19,24 @@ export function useToast(): (content: ToastContent) => void {
 
 interface ToastSlotProps {
   edge: 'top' | 'bottom';
+  /** The distance from `edge`, in dp. */
+  edgeOffset?: number;
 }
 
 /** While it is mounted, toasts show at an edge of its parent, clear of the screen's controls. */
-export function ToastSlot({ edge }: ToastSlotProps): React.JSX.Element | null {
+export function ToastSlot(props: ToastSlotProps): React.JSX.Element | null {
   const content = useContext(ContentContext);
   const setContent = useContext(ToastContext);
-  const setHasSlot = useContext(SlotContext);
+  const setSlotCount = useContext(SlotContext);
 
   useEffect(() => {
-    setHasSlot(true);
-    return () => setHasSlot(false);
-  }, [setHasSlot]);
+    setSlotCount(count => count + 1);
+    return () => setSlotCount(count => count - 1);
+  }, [setSlotCount]);
 
   return (
     content && (
-      <Toast {...content} edge={edge} onDismiss={() => setContent(null)} />
+      <Toast {...content} {...props} onDismiss={() => setContent(null)} />
     )
   );
 }
@@ -45,7 +49,8 @@ export function ToastProvider({
   children,
 }: ToastProviderProps): React.JSX.Element {
   const [content, setContent] = useState<ToastContent | null>(null);
-  const [hasSlot, setHasSlot] = useState(false);
+  // During navigation, a slot can mount before the previous one unmounts.
+  const [slotCount, setSlotCount] = useState(0);
 
   useEffect(() => {
     if (content) {
@@ -57,10 +62,10 @@ export function ToastProvider({
   return (
     <ToastContext value={setContent}>
       <View className="flex-1">
-        <SlotContext value={setHasSlot}>
+        <SlotContext value={setSlotCount}>
           <ContentContext value={content}>{children}</ContentContext>
         </SlotContext>
-        {content && !hasSlot && (
+        {content && slotCount === 0 && (
           <Toast {...content} onDismiss={() => setContent(null)} />
         )}
       </View>

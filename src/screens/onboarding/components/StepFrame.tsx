@@ -4,7 +4,7 @@ import React from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { ScreenFrame } from '../../../components/Screen';
+import { ScreenBody, ScreenFrame } from '../../../components/Screen';
 import { t } from '../../../i18n';
 import { STEP_NAMES, type StepName } from '../steps';
 
@@ -72,12 +72,14 @@ export function StepFrame({
       ) : (
         <View className="h-14" />
       )}
-      <ScrollView
-        tabIndex={0}
-        contentContainerClassName="w-full max-w-xl gap-3 self-center px-3 py-2"
-      >
-        {children}
-      </ScrollView>
+      <ScreenBody>
+        <ScrollView
+          tabIndex={0}
+          contentContainerClassName="w-full max-w-xl gap-3 self-center px-3 py-2"
+        >
+          {children}
+        </ScrollView>
+      </ScreenBody>
       <View className="w-full max-w-xl gap-1 self-center px-4 py-3">
         {footer}
       </View>
