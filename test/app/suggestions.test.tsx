@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listIntents, SUGGESTIONS_ON, YOUTUBE } from '../support/app-search';
 import {
   answerDialog,
@@ -33,6 +33,30 @@ function listRequests(phone) {
 }
 
 afterEach(() => jest.useRealTimers());
+
+describe('a compact panel', () => {
+  function setPanelHeight(height) {
+    return fireEvent(screen.getByTestId('search-panel'), 'layout', {
+      nativeEvent: { layout: { height } },
+    });
+  }
+
+  test('omits the offer until the panel is taller', async () => {
+    await startApp();
+    await typeQuery('lofi');
+    await setPanelHeight(300);
+    expect(screen.queryByTestId('suggestion-row')).toBeNull();
+    await setPanelHeight(600);
+    expect(screen.getByText(OFFER_LABEL)).toBeOnTheScreen();
+  });
+
+  test('keeps the chips', async () => {
+    await startWithSuggestions();
+    await setPanelHeight(300);
+    await typeAndPause('lofi');
+    expect(screen.getByText('lofi mix')).toBeOnTheScreen();
+  });
+});
 
 describe('consent', () => {
   test('nothing is sent until the user agrees to what is sent', async () => {

@@ -24,7 +24,7 @@ import { StartView } from './StartView';
 import { SuggestionRow } from './SuggestionRow';
 import { TapBarrier } from './TapBarrier';
 
-/** Below this height, in dp, the names in the app row would cost a result. */
+/** Below this height, in dp, the app row's names and the suggestion offer would cost a result. */
 const COMPACT_MAX_HEIGHT = 420;
 
 interface SearchPanelProps {
@@ -95,6 +95,7 @@ export function SearchPanel({
 
   return (
     <View
+      testID="search-panel"
       className={`flex-1 gap-3 py-2 ${directionClass}`}
       onLayout={event =>
         setIsCompact(event.nativeEvent.layout.height < COMPACT_MAX_HEIGHT)
@@ -122,6 +123,7 @@ export function SearchPanel({
             scopedProvider={scope?.provider}
             hasText={hasQuery}
             isEdited={isEdited}
+            isCompact={isCompact}
             isInputBelow={isReversed}
             runLaunch={runLaunch}
             onFill={handleFill}

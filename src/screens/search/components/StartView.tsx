@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { IconLabelButton } from '../../../components/IconLabelButton';
 import { SectionHeading } from '../../../components/Section';
 import { ShortcutRow } from '../../../components/ShortcutRow';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { t } from '../../../i18n';
 import type { Shortcut } from '../../../model/shortcut';
 import { useAppSelector } from '../../../store/hooks';
@@ -31,6 +32,7 @@ export function StartView({
   createRow,
 }: StartViewProps): React.JSX.Element {
   const index = useSearchIndex();
+  const columnClass = useIsNarrow() ? 'w-1/4' : 'w-1/5';
   const isIndexing = useAppSelector(selectIsIndexing);
   const { pinnedSectionOn, recentSectionOn } = useAppSelector(
     state => state.settings,
@@ -61,7 +63,7 @@ export function StartView({
                   label={shortcut.title}
                   onPress={onPress}
                   onLongPress={onLongPress}
-                  className="w-1/5"
+                  className={columnClass}
                 />
               );
             })}

@@ -15,19 +15,22 @@ interface SuggestionRowProps extends SuggestionChipsProps {
   hasText: boolean;
   /** False for text that another app handed in. */
   isEdited: boolean;
+  /** Omits the offer and its row. The chips are unaffected. */
+  isCompact: boolean;
 }
 
 /** The chips, or the one-time offer of them. Its height is fixed, so results never shift. */
 export function SuggestionRow({
   hasText,
   isEdited,
+  isCompact,
   ...chipProps
 }: SuggestionRowProps): React.JSX.Element | null {
   const isOn = useAppSelector(state => state.settings.suggestionsOn);
   const isAsked = useAppSelector(state => state.settings.suggestionsAsked);
   const isOnline = useIsOnline();
   const { requestConsent, declineConsent } = useSuggestionConsent();
-  if (!isOn && isAsked) {
+  if (!isOn && (isAsked || isCompact)) {
     return null;
   }
 
