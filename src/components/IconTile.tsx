@@ -11,12 +11,15 @@ interface IconTileProps {
   /** The accent when left out. */
   tint?: TintName;
   size?: number;
+  /** Uses the card's colour, because soft tints share the tone of a tinted row. */
+  isOnTint?: boolean;
 }
 
 export function IconTile({
   icon,
   tint,
   size = ICON_SIZE,
+  isOnTint = false,
 }: IconTileProps): React.JSX.Element {
   const { colors, radius } = useTheme();
   const { strong, soft } = tint
@@ -30,7 +33,7 @@ export function IconTile({
         height: size,
         // 12 dp on a 40 dp tile at the default radius of 16.
         borderRadius: (radius * 0.75 * size) / ICON_SIZE,
-        backgroundColor: soft,
+        backgroundColor: isOnTint ? colors.card : soft,
       }}
     >
       <LineIcon icon={icon} size={size / 2} color={strong} />

@@ -51,17 +51,26 @@ function Initials({ name, size }: InitialsProps): React.JSX.Element {
 interface ShortcutIconProps {
   icon: Icon;
   size?: number;
+  isOnTint?: boolean;
 }
 
 export const ShortcutIcon = memo(function ShortcutIconContent({
   icon,
   size = ICON_SIZE,
+  isOnTint,
 }: ShortcutIconProps): React.JSX.Element {
   // A URI rather than a flag, because lists recycle this component.
   const [failedUri, setFailedUri] = useState<string>();
 
   if (icon.type === 'glyph') {
-    return <IconTile icon={icon.glyph} tint={icon.tint} size={size} />;
+    return (
+      <IconTile
+        icon={icon.glyph}
+        tint={icon.tint}
+        size={size}
+        isOnTint={isOnTint}
+      />
+    );
   }
   if (icon.type === 'brand') {
     return (
@@ -79,7 +88,7 @@ export const ShortcutIcon = memo(function ShortcutIconContent({
     return isAvatar ? (
       <Initials name={icon.name} size={size} />
     ) : (
-      <IconTile icon="app-window" tint="gray" size={size} />
+      <IconTile icon="app-window" tint="gray" size={size} isOnTint={isOnTint} />
     );
   }
   const borderRadius = isAvatar ? size / 2 : 0;

@@ -77,7 +77,7 @@ const RowFrame = memo(function RowFrameContent({
     >
       <Touchable
         {...pressHandlers}
-        className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-1.5"
+        className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-[var(--padding-row)]"
       >
         <RowSummary />
       </Touchable>
@@ -107,7 +107,7 @@ export function ShortcutRow({
     : [];
   const summary = (
     <>
-      <ShortcutSummary {...summaryProps} />
+      <ShortcutSummary {...summaryProps} isOnTint={isEnterTarget} />
       {trailing}
       {isEnterTarget && shownButtons.length === 0 && (
         <LineIcon icon={CornerDownLeft} size={18} color={colors.primary} />

@@ -35,6 +35,8 @@ interface DetailLineProps extends Pick<
   subtitleLineCount?: number;
   /** Leaves out a tag that would only repeat the heading above the row. */
   isSourceKnown?: boolean;
+  /** On a tinted row, the tag and the icon tile take the card's colour. */
+  isOnTint?: boolean;
 }
 
 const DetailLine = memo(function DetailLineContent({
@@ -43,6 +45,7 @@ const DetailLine = memo(function DetailLineContent({
   subtitle,
   subtitleLineCount = 1,
   isSourceKnown = false,
+  isOnTint = false,
 }: DetailLineProps): React.JSX.Element {
   const { showSourceTags } = useTheme();
   const isTagShown = showSourceTags && (tag !== undefined || !isSourceKnown);
@@ -53,7 +56,7 @@ const DetailLine = memo(function DetailLineContent({
           variant="tag"
           color="muted"
           numberOfLines={1}
-          className="rounded-tag bg-control px-1.5"
+          className={`rounded-tag px-1.5 ${isOnTint ? 'bg-card' : 'bg-control'}`}
         >
           {tag ?? t(`common.sourceTags.${source}`)}
         </AppText>
@@ -74,7 +77,7 @@ const DetailLine = memo(function DetailLineContent({
 
 export interface ShortcutSummaryProps extends Pick<
   DetailLineProps,
-  'subtitleLineCount' | 'isSourceKnown'
+  'subtitleLineCount' | 'isSourceKnown' | 'isOnTint'
 > {
   shortcut: ShortcutAppearance;
   highlights?: Highlights;
@@ -88,7 +91,7 @@ export function ShortcutSummary({
 }: ShortcutSummaryProps): React.JSX.Element {
   return (
     <>
-      <ShortcutIcon icon={icon} />
+      <ShortcutIcon icon={icon} isOnTint={detailOptions.isOnTint} />
       <View className="flex-1">
         <AppText testID="shortcut-title" variant="title" numberOfLines={1}>
           {renderTitle(title, highlights)}

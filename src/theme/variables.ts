@@ -17,6 +17,9 @@ const HEIGHTS = {
   normal: { row: 64, action: 52 },
 };
 
+/** Above and below a shortcut's text, in dp at font scale 1. */
+const ROW_PADDING = 6;
+
 // NativeWind parses a variable's `px` value as an integer on Android.
 function toPixels(value: number): string {
   return `${Math.round(value)}px`;
@@ -34,6 +37,7 @@ export function createVariables(
     // Fully round from the default radius of 16 upwards.
     '--radius-pill': toPixels(theme.radius * 2),
     '--height-row': toPixels(HEIGHTS[theme.density].row),
+    '--padding-row': toPixels(ROW_PADDING * theme.fontScale),
     '--height-action': toPixels(HEIGHTS[theme.density].action),
   };
   for (const [name, color] of Object.entries(palette)) {

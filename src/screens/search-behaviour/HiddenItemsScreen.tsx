@@ -28,9 +28,11 @@ export function HiddenItemsScreen(): React.JSX.Element {
           {hidden.map(shortcut => (
             <View
               key={shortcut.id}
-              className="min-h-row flex-row items-center gap-3 px-3.5 py-0.5"
+              className="min-h-row flex-row items-center gap-3 px-3.5"
             >
-              <ShortcutSummary shortcut={shortcut} />
+              <View className="flex-1 flex-row items-center gap-3 py-[var(--padding-row)]">
+                <ShortcutSummary shortcut={shortcut} />
+              </View>
               <Button
                 variant="secondary"
                 size="small"

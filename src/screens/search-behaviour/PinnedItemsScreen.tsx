@@ -52,7 +52,9 @@ export function PinnedItemsScreen(): React.JSX.Element {
             onReorder={handleReorder}
             renderRow={shortcut => (
               <View className="min-h-row flex-row items-center gap-3 pl-3.5 pr-1">
-                <ShortcutSummary shortcut={shortcut} />
+                <View className="flex-1 flex-row items-center gap-3 py-[var(--padding-row)]">
+                  <ShortcutSummary shortcut={shortcut} />
+                </View>
                 <IconButton
                   icon={PinOff}
                   variant="muted"
