@@ -9,7 +9,9 @@ import {
   MESSENGERS,
   readWhatsAppNumber,
 } from './messengers';
-import { isServiceCode } from './phone-numbers';
+import { isSamePhoneNumber, isServiceCode } from './phone-numbers';
+
+const PHONE_MIME_TYPE = 'vnd.android.cursor.item/phone_v2';
 
 /** A phone number or an e-mail address, with its type, such as "Mobile". */
 export interface ContactAddress {
@@ -92,6 +94,24 @@ function readMessengerNumber(value: string | null): string | undefined {
   return value?.startsWith('+') ? value : readWhatsAppNumber(value);
 }
 
+/** The number in a messenger row's `value`, as the contact's matching phone row spells it. */
+function formatMessengerNumber(
+  value: string | null,
+  rows: ContactRow[],
+): string | undefined {
+  const phoneNumber = readMessengerNumber(value);
+  if (phoneNumber === undefined) {
+    return undefined;
+  }
+  const phoneRow = rows.find(
+    row =>
+      row.mimeType === PHONE_MIME_TYPE &&
+      row.value &&
+      isSamePhoneNumber(row.value, phoneNumber),
+  );
+  return phoneRow?.value?.trim() ?? phoneNumber;
+}
+
 /** One sheet entry for each row that a messenger added to the contact. */
 export function createMessengerActions(rows: ContactRow[]): ShortcutAction[] {
   return MESSENGERS.flatMap(({ name, mimeTypes }) =>
@@ -100,7 +120,7 @@ export function createMessengerActions(rows: ContactRow[]): ShortcutAction[] {
         .filter(row => row.mimeType === mimeTypes[type])
         .map(row => ({
           label: t(`sources.contact.messenger.${type}`, { name }),
-          detail: readMessengerNumber(row.value),
+          detail: formatMessengerNumber(row.value, rows),
           glyph: MESSENGER_GLYPHS[type],
           target: createRowTarget(row),
         })),
