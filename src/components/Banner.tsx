@@ -7,12 +7,18 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
+interface BannerAction {
+  label: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
 interface BannerProps {
   icon: LucideIcon;
   tint?: TintName;
   title: string;
   message: string;
-  actions?: readonly { label: string; onPress: () => void }[];
+  actions?: readonly BannerAction[];
 }
 
 /** A notice among other content, such as a failure or a missing permission. */
@@ -36,10 +42,10 @@ export function Banner({
       </View>
       {actions.length > 0 && (
         <View className="-mt-3 flex-row flex-wrap justify-end px-1.5 pb-0.5">
-          {actions.map(action => (
+          {actions.map(({ isDestructive, ...action }) => (
             <Button
               key={action.label}
-              variant="text"
+              variant={isDestructive ? 'danger' : 'text'}
               size="small"
               {...action}
             />

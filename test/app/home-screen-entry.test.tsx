@@ -94,6 +94,9 @@ describe('a home-screen shortcut', () => {
       permissions: { files: 'denied' },
       entryRequest: { type: 'launch', shortcutId: 'file:Download/Lease.pdf' },
     });
+    expect(
+      await screen.findByText(/needs access to your files/),
+    ).toBeOnTheScreen();
     await pressControl('Grant');
     await waitFor(() =>
       expect(phone.state.launches).toMatchObject([{ type: 'file' }]),

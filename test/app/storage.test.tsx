@@ -87,6 +87,13 @@ describe('a failed read', () => {
 describe('damaged data', () => {
   const storage = { 'persist:customShortcuts': '{"version":1,"sta' };
 
+  test('is named in the banner', async () => {
+    await startApp({ storage: { ...storage, 'persist:usage': '{' } });
+    const message = screen.getByText(/^Started afresh/);
+    expect(message).toHaveTextContent(/your shortcuts/);
+    expect(message).toHaveTextContent(/learned ranking/);
+  });
+
   test('can be saved to a file', async () => {
     const phone = await startApp({ storage });
     await openTab('Settings');

@@ -19,7 +19,7 @@ export const backup = {
     hidden: 'Hidden items',
     edited: 'Names and keywords',
     providers: 'Your search sites',
-    imported: 'Places and forums',
+    imported: 'Places and communities',
     learned: 'Learned items',
     settings: 'Settings and look',
   },

@@ -4,7 +4,7 @@ export const search = {
   recent: 'Recent',
   startTitle: 'Type a letter or two',
   startMessage:
-    'Initials work too. What you open shows up here, and a long press pins it.',
+    'Initials work too. What you open shows up here. Long-press a result and choose Pin to keep it.',
   noResultsTitle: 'No results',
   noResultsMessage: 'Nothing on this phone matches. Search in an app.',
   noResultsHint: 'Search in an app',

@@ -54,7 +54,15 @@ export const sources = {
     missingTitle: 'This shortcut is gone',
     missingMessage: 'What it opened is no longer on your phone.',
     unavailableTitle: 'This shortcut did not open',
-    permissionMessage: 'Keyhop needs your permission to find it.',
+    permissionMessage: 'Keyhop needs {{access}} to find it.',
+    access: {
+      usage: 'usage access',
+      contacts: 'access to your contacts',
+      files: 'access to your files',
+      notifications: 'notification access',
+      phone: 'permission to make calls',
+      tasker: 'access to Tasker',
+    },
     search: 'Search instead',
   },
   pick: {

@@ -54,21 +54,19 @@ function useLookupFailure(source?: SourceId): LaunchFailure | undefined {
     return undefined;
   }
   const title = t('sources.launch.unavailableTitle');
-  switch (status) {
-    case 'needs_permission':
-      return {
-        title,
-        message: t('sources.launch.permissionMessage'),
-        permission: findSource(source)?.permission,
-      };
-    case 'failed':
-      return { title, message: t('common.launchFailure.other') };
-    default:
-      return {
-        title: t('sources.launch.missingTitle'),
-        message: t('sources.launch.missingMessage'),
-      };
+  const permission = findSource(source)?.permission;
+  if (status === 'needs_permission' && permission) {
+    const access = t(`sources.launch.access.${permission}`);
+    const message = t('sources.launch.permissionMessage', { access });
+    return { title, message, permission };
   }
+  if (status === 'failed') {
+    return { title, message: t('common.launchFailure.other') };
+  }
+  return {
+    title: t('sources.launch.missingTitle'),
+    message: t('sources.launch.missingMessage'),
+  };
 }
 
 /**

@@ -10,7 +10,22 @@ import {
   useAppSelector,
   useEnvironment,
 } from '../../store/hooks';
-import { damagedRowsDeleted } from '../../store/persistence/storage-slices';
+import {
+  type DamagedRow,
+  damagedRowsDeleted,
+} from '../../store/persistence/storage-slices';
+import { PERSISTED_SLICE_NAMES } from '../../store/root-reducer';
+
+/** A row's key is `<prefix>:<slice name>`. */
+function formatDataNames(rows: readonly DamagedRow[]): string {
+  const names = rows.map(({ key }) => {
+    const sliceName = PERSISTED_SLICE_NAMES.find(name =>
+      key.endsWith(`:${name}`),
+    );
+    return t(`common.storage.dataNames.${sliceName ?? 'other'}`);
+  });
+  return [...new Set(names)].join('; ');
+}
 
 /** Tells the user about stored data that could not be read or written. */
 export function StorageBanners(): React.JSX.Element {
@@ -73,10 +88,13 @@ export function StorageBanners(): React.JSX.Element {
           icon={TriangleAlert}
           tint="amber"
           title={t('common.storage.damagedTitle')}
-          message={t('common.storage.damagedMessage')}
+          message={t('common.storage.damagedMessage', {
+            names: formatDataNames(damagedRows),
+          })}
           actions={[
             {
               label: t('common.storage.deleteCopy'),
+              isDestructive: true,
               onPress: handleDeleteCopy,
             },
             { label: t('common.storage.saveCopy'), onPress: handleSaveCopy },
