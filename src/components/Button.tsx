@@ -8,6 +8,11 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { surfaceClass: 'bg-primary', color: 'onPrimary' },
   secondary: { surfaceClass: 'bg-control', color: 'foreground' },
+  /** A secondary action on the screen's background, where `bg-control` is too faint. */
+  outlined: {
+    surfaceClass: 'border border-outline bg-card',
+    color: 'foreground',
+  },
   text: { surfaceClass: '', color: 'primary' },
   muted: { surfaceClass: '', color: 'muted' },
   danger: { surfaceClass: '', color: 'danger' },

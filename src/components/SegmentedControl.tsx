@@ -2,9 +2,12 @@ import React from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
+  /** Styles `label` like that of a `TextField`. */
+  isFormField?: boolean;
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
@@ -13,13 +16,21 @@ interface SegmentedControlProps<Value extends string> {
 /** A labelled choice among a few short options, as a row of a card. */
 export function SegmentedControl<Value extends string>({
   label,
+  isFormField = false,
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>): React.JSX.Element {
+  // Equal widths would leave the longest option no padding on a narrow screen.
+  const widthClass = useIsNarrow() ? 'min-w-12 shrink grow' : 'flex-1';
   return (
     <View className="gap-2 px-3.5 py-3">
-      <AppText variant="title">{label}</AppText>
+      <AppText
+        variant={isFormField ? 'caption' : 'title'}
+        color={isFormField ? 'muted' : 'foreground'}
+      >
+        {label}
+      </AppText>
       <View
         role="radiogroup"
         aria-label={label}
@@ -33,7 +44,7 @@ export function SegmentedControl<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              className="min-h-12 flex-1 rounded-control p-1"
+              className={`min-h-12 rounded-control p-1 ${widthClass}`}
             >
               <View
                 className={`grow items-center justify-center rounded-control px-1 ${isSelected ? 'bg-primary' : 'bg-transparent'}`}

@@ -56,7 +56,7 @@ export function AppearanceScreen(): React.JSX.Element {
           <LayoutSection />
           <ResultsSection />
           <Button
-            variant="secondary"
+            variant="outlined"
             icon={RotateCcw}
             label={t('appearance.reset')}
             isDisabled={isDefault}

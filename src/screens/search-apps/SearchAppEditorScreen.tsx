@@ -42,7 +42,7 @@ export function SearchAppEditorScreen(): React.JSX.Element {
       footer={
         <View className="flex-row gap-3">
           <Button
-            variant="secondary"
+            variant="outlined"
             icon={Play}
             label={t('appSearch.editor.test')}
             onPress={testProvider}

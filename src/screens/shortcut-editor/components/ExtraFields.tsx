@@ -51,6 +51,7 @@ function ExtraCard({ index, onRemove }: ExtraCardProps): React.JSX.Element {
         label={t('shortcuts.extras.key')}
       />
       <SegmentedControl
+        isFormField
         label={t('shortcuts.extras.type')}
         options={TYPE_OPTIONS}
         value={typeField.value}

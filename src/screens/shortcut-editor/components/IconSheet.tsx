@@ -26,7 +26,8 @@ const FIRST_GLYPH_ICON: GlyphIcon = {
   glyph: 'zap',
   tint: 'blue',
 };
-const OPTION_CLASS = 'h-12 items-center justify-center rounded-pill';
+/** Six columns. The widths of `w-1/6` sum to over 100%, which can wrap the last one. */
+const OPTION_CLASS = 'h-12 w-[16.66%] items-center justify-center rounded-pill';
 
 interface GlyphOptionProps {
   glyph: GlyphName;
@@ -49,7 +50,7 @@ const GlyphOption = memo(function GlyphOptionContent({
       aria-label={glyph.replace(/-\d$/, '').replace(/-/g, ' ')}
       aria-checked={isSelected}
       onPress={() => onSelect({ type: 'glyph', glyph, tint })}
-      className={`w-12 ${OPTION_CLASS}`}
+      className={OPTION_CLASS}
     >
       <View
         className="h-11 w-11 items-center justify-center rounded-pill"
@@ -98,12 +99,14 @@ export function IconSheet({
           <AppText role="heading" variant="title" className="flex-1">
             {t('shortcuts.icon.title')}
           </AppText>
-          <Button
-            size="small"
-            label={t('shortcuts.icon.done')}
-            onPress={onClose}
-          />
         </>
+      }
+      footer={
+        <Button
+          label={t('shortcuts.icon.done')}
+          className="flex-1"
+          onPress={onClose}
+        />
       }
     >
       <RadioRow
@@ -121,7 +124,7 @@ export function IconSheet({
             aria-label={t(`shortcuts.icon.tints.${tintName}`)}
             aria-checked={isGlyph && tintName === tint}
             onPress={() => onChange({ type: 'glyph', glyph, tint: tintName })}
-            className={`w-1/5 ${OPTION_CLASS}`}
+            className={OPTION_CLASS}
           >
             <View
               className="h-9 w-9 items-center justify-center rounded-full"
@@ -135,7 +138,7 @@ export function IconSheet({
         ))}
       </View>
       <SectionHeading title={t('shortcuts.icon.symbol')} />
-      <View className="flex-row flex-wrap justify-center px-3">
+      <View className="flex-row flex-wrap px-3">
         {GLYPH_NAMES.map(glyphName => (
           <GlyphOption
             key={glyphName}

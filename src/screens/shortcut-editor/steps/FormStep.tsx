@@ -113,7 +113,7 @@ export function FormStep({
       footer={
         <View className="flex-row gap-3">
           <Button
-            variant="secondary"
+            variant="outlined"
             icon={Play}
             label={t('shortcuts.editor.test')}
             className="flex-1"
