@@ -28,7 +28,7 @@ export const DEFAULT_THEME: Theme = {
   density: 'normal',
   fontScale: 1,
   dark: 'system',
-  overlayOpacity: 0.3,
+  overlayOpacity: 0.8,
   showSourceTags: true,
   showActionButtons: true,
 };
