@@ -5,12 +5,14 @@ test.each([
   ['(415) 555-0134', '(415) 555-0134'],
   ['+1 415 555 0199', '+14155550134'],
 ])('with the phone number %s, a messenger shows %s', (value, expected) => {
-  const actions = createMessengerActions([
-    { mimeType: 'vnd.android.cursor.item/phone_v2', value },
-    {
-      mimeType: 'vnd.android.cursor.item/vnd.com.whatsapp.profile',
-      value: '14155550134@s.whatsapp.net',
-    },
-  ]);
+  const actions = createMessengerActions(
+    [
+      {
+        mimeType: 'vnd.android.cursor.item/vnd.com.whatsapp.profile',
+        value: '14155550134@s.whatsapp.net',
+      },
+    ],
+    [{ value }],
+  );
   expect(actions).toMatchObject([{ detail: expected }]);
 });

@@ -11,8 +11,6 @@ import {
 } from './messengers';
 import { isSamePhoneNumber, isServiceCode } from './phone-numbers';
 
-const PHONE_MIME_TYPE = 'vnd.android.cursor.item/phone_v2';
-
 /** A phone number or an e-mail address, with its type, such as "Mobile". */
 export interface ContactAddress {
   value: string;
@@ -94,33 +92,33 @@ function readMessengerNumber(value: string | null): string | undefined {
   return value?.startsWith('+') ? value : readWhatsAppNumber(value);
 }
 
-/** The number in a messenger row's `value`, as the contact's matching phone row spells it. */
+/** The number in a messenger row's `value`, as the contact's matching phone spells it. */
 function formatMessengerNumber(
   value: string | null,
-  rows: ContactRow[],
+  phones: ContactAddress[],
 ): string | undefined {
   const phoneNumber = readMessengerNumber(value);
   if (phoneNumber === undefined) {
     return undefined;
   }
-  const phoneRow = rows.find(
-    row =>
-      row.mimeType === PHONE_MIME_TYPE &&
-      row.value &&
-      isSamePhoneNumber(row.value, phoneNumber),
+  const phone = phones.find(entry =>
+    isSamePhoneNumber(entry.value, phoneNumber),
   );
-  return phoneRow?.value?.trim() ?? phoneNumber;
+  return phone?.value ?? phoneNumber;
 }
 
 /** One sheet entry for each row that a messenger added to the contact. */
-export function createMessengerActions(rows: ContactRow[]): ShortcutAction[] {
+export function createMessengerActions(
+  rows: ContactRow[],
+  phones: ContactAddress[],
+): ShortcutAction[] {
   return MESSENGERS.flatMap(({ name, mimeTypes }) =>
     MESSENGER_ACTION_TYPES.flatMap(type =>
       rows
         .filter(row => row.mimeType === mimeTypes[type])
         .map(row => ({
           label: t(`sources.contact.messenger.${type}`, { name }),
-          detail: formatMessengerNumber(row.value, rows),
+          detail: formatMessengerNumber(row.value, phones),
           glyph: MESSENGER_GLYPHS[type],
           target: createRowTarget(row),
         })),

@@ -87,7 +87,7 @@ function createShortcut(key: string, rows: ContactRow[]): Shortcut[] {
       buttons: createContactButtons(title, { phones, emails }),
       actions: [
         ...createAddressActions({ phones, emails }),
-        ...createMessengerActions(rows),
+        ...createMessengerActions(rows, phones),
       ],
     },
   ];
