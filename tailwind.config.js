@@ -35,6 +35,7 @@ module.exports = {
         'tag',
       ]),
       minHeight: mapToVariables('height', ['row', 'action']),
+      padding: mapToVariables('padding', ['row']),
       fontSize: Object.fromEntries(
         TEXT_SIZES.map(name => [
           name,

@@ -13,7 +13,7 @@ export function Card({
   );
 }
 
-export interface CardSegmentProps {
+interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
   /** Keeps its size and its views, and shows nothing. */

@@ -27,17 +27,17 @@ interface RowContent {
 }
 
 /** Hands the content past the frame, which then does not render when a list reuses the row. */
-const ContentContext = createContext<RowContent>({
+const RowContentContext = createContext<RowContent>({
   summary: null,
   buttons: [],
 });
 
 function RowSummary(): React.ReactNode {
-  return useContext(ContentContext).summary;
+  return useContext(RowContentContext).summary;
 }
 
 function RowButtons(): React.ReactNode {
-  const { buttons } = useContext(ContentContext);
+  const { buttons } = useContext(RowContentContext);
   // Mounting buttons costs more than the rest of a reused row, so added ones follow its paint.
   const shownButtons = buttons.slice(0, useDeferredValue(buttons.length));
   return (
@@ -77,7 +77,7 @@ const RowFrame = memo(function RowFrameContent({
     >
       <Touchable
         {...pressHandlers}
-        className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-[var(--padding-row)]"
+        className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-row"
       >
         <RowSummary />
       </Touchable>
@@ -118,12 +118,12 @@ export function ShortcutRow({
   const handleLongPress = useLatestCallback(() => onLongPress?.());
 
   return (
-    <ContentContext value={{ summary, buttons: shownButtons }}>
+    <RowContentContext value={{ summary, buttons: shownButtons }}>
       <RowFrame
         isEnterTarget={isEnterTarget}
         onPress={handlePress}
         onLongPress={onLongPress && handleLongPress}
       />
-    </ContentContext>
+    </RowContentContext>
   );
 }

@@ -28,15 +28,32 @@ function renderTitle(title: string, highlights: Highlights): React.ReactNode[] {
   return [...parts, title.slice(offset)];
 }
 
-interface DetailLineProps extends Pick<
-  Shortcut,
-  'source' | 'tag' | 'subtitle'
-> {
+interface SourceTagProps extends Pick<Shortcut, 'source' | 'tag'> {
+  /** On a tinted row, the tag and the icon tile take the card's colour. */
+  isOnTint?: boolean;
+}
+
+const SourceTag = memo(function SourceTagContent({
+  source,
+  tag,
+  isOnTint,
+}: SourceTagProps): React.JSX.Element {
+  return (
+    <AppText
+      variant="tag"
+      color="muted"
+      numberOfLines={1}
+      className={`rounded-tag px-1.5 ${isOnTint ? 'bg-card' : 'bg-control'}`}
+    >
+      {tag ?? t(`common.sourceTags.${source}`)}
+    </AppText>
+  );
+});
+
+interface DetailLineProps extends SourceTagProps, Pick<Shortcut, 'subtitle'> {
   subtitleLineCount?: number;
   /** Leaves out a tag that would only repeat the heading above the row. */
   isSourceKnown?: boolean;
-  /** On a tinted row, the tag and the icon tile take the card's colour. */
-  isOnTint?: boolean;
 }
 
 const DetailLine = memo(function DetailLineContent({
@@ -45,21 +62,14 @@ const DetailLine = memo(function DetailLineContent({
   subtitle,
   subtitleLineCount = 1,
   isSourceKnown = false,
-  isOnTint = false,
+  isOnTint,
 }: DetailLineProps): React.JSX.Element {
   const { showSourceTags } = useTheme();
   const isTagShown = showSourceTags && (tag !== undefined || !isSourceKnown);
   return (
     <View className="flex-row items-center gap-1.5 overflow-hidden">
       {isTagShown && (
-        <AppText
-          variant="tag"
-          color="muted"
-          numberOfLines={1}
-          className={`rounded-tag px-1.5 ${isOnTint ? 'bg-card' : 'bg-control'}`}
-        >
-          {tag ?? t(`common.sourceTags.${source}`)}
-        </AppText>
+        <SourceTag source={source} tag={tag} isOnTint={isOnTint} />
       )}
       {subtitle !== undefined && (
         <AppText

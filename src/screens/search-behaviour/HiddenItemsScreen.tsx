@@ -30,7 +30,7 @@ export function HiddenItemsScreen(): React.JSX.Element {
               key={shortcut.id}
               className="min-h-row flex-row items-center gap-3 px-3.5"
             >
-              <View className="flex-1 flex-row items-center gap-3 py-[var(--padding-row)]">
+              <View className="flex-1 flex-row items-center gap-3 py-row">
                 <ShortcutSummary shortcut={shortcut} />
               </View>
               <Button

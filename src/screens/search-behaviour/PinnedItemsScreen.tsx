@@ -52,7 +52,7 @@ export function PinnedItemsScreen(): React.JSX.Element {
             onReorder={handleReorder}
             renderRow={shortcut => (
               <View className="min-h-row flex-row items-center gap-3 pl-3.5 pr-1">
-                <View className="flex-1 flex-row items-center gap-3 py-[var(--padding-row)]">
+                <View className="flex-1 flex-row items-center gap-3 py-row">
                   <ShortcutSummary shortcut={shortcut} />
                 </View>
                 <IconButton

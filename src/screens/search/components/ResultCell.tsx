@@ -1,12 +1,12 @@
 import React, { createContext, memo, useContext } from 'react';
-import { CardSegment, type CardSegmentProps } from '../../../components/Card';
+import { CardSegment } from '../../../components/Card';
 import { ShortcutRow } from '../../../components/ShortcutRow';
 import type { ResultRow } from '../result-row';
 
 /** The results by rank. A row is undefined until its deferred render. */
-export const RowsContext = createContext<readonly (ResultRow | undefined)[]>(
-  [],
-);
+export const ResultRowsContext = createContext<
+  readonly (ResultRow | undefined)[]
+>([]);
 
 /** Has the views that most results need. */
 const BLANK_ROW: ResultRow = {
@@ -21,29 +21,27 @@ const BLANK_ROW: ResultRow = {
   onLongPress() {},
 };
 
-const MemoizedRow = memo(ShortcutRow);
-
-interface RankedRowProps {
-  rank: number;
+interface RowSegmentProps {
+  row: ResultRow | undefined;
+  isEnterTarget: boolean;
+  isFirst: boolean;
+  isLast: boolean;
 }
 
-function RankedRow({ rank }: RankedRowProps): React.JSX.Element {
-  const row = useContext(RowsContext)[rank] ?? BLANK_ROW;
-  return <MemoizedRow {...row} isEnterTarget={rank === 0} />;
-}
-
-const RankedSegment = memo(function RankedSegmentContent({
-  rank,
-  ...segmentProps
-}: RankedRowProps & Omit<CardSegmentProps, 'children'>): React.JSX.Element {
+const RowSegment = memo(function RowSegmentContent({
+  row,
+  isEnterTarget,
+  ...position
+}: RowSegmentProps): React.JSX.Element {
   return (
-    <CardSegment {...segmentProps}>
-      <RankedRow rank={rank} />
+    <CardSegment {...position} isBlank={row === undefined}>
+      <ShortcutRow {...(row ?? BLANK_ROW)} isEnterTarget={isEnterTarget} />
     </CardSegment>
   );
 });
 
-interface ResultCellProps extends RankedRowProps {
+interface ResultCellProps {
+  rank: number;
   isReversed: boolean;
 }
 
@@ -52,13 +50,13 @@ export function ResultCell({
   rank,
   isReversed,
 }: ResultCellProps): React.JSX.Element {
-  const rows = useContext(RowsContext);
+  const rows = useContext(ResultRowsContext);
   const isBest = rank === 0;
   const isWorst = rank === rows.length - 1;
   return (
-    <RankedSegment
-      rank={rank}
-      isBlank={rows[rank] === undefined}
+    <RowSegment
+      row={rows[rank]}
+      isEnterTarget={isBest}
       isFirst={isReversed ? isWorst : isBest}
       isLast={isReversed ? isBest : isWorst}
     />

@@ -9,7 +9,7 @@ import React, {
 } from 'react';
 import { View } from 'react-native';
 import type { ResultRow } from '../result-row';
-import { ResultCell, RowsContext } from './ResultCell';
+import { ResultCell, ResultRowsContext } from './ResultCell';
 
 /** The whole rows that fit above a keyboard. The rest follow in a render that typing interrupts. */
 const URGENT_ROW_COUNT = 5;
@@ -22,8 +22,8 @@ interface CellListProps {
   ref: React.Ref<FlashListRef<number>>;
   cellCount: number;
   isReversed: boolean;
-  isScrolled: boolean;
-  onScrollStart: () => void;
+  isDraggedSinceQuery: boolean;
+  onDragStart: () => void;
 }
 
 /** Its items are ranks, so a keystroke changes what the cells show and not the list. */
@@ -31,8 +31,8 @@ const CellList = memo(function CellListContent({
   ref,
   cellCount,
   isReversed,
-  isScrolled,
-  onScrollStart,
+  isDraggedSinceQuery,
+  onDragStart,
 }: CellListProps): React.JSX.Element {
   return (
     <FlashList
@@ -41,8 +41,8 @@ const CellList = memo(function CellListContent({
       inverted={isReversed}
       keyExtractor={String}
       maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={isScrolled ? SCROLL_DRAW_DISTANCE : 0}
-      onScrollBeginDrag={onScrollStart}
+      drawDistance={isDraggedSinceQuery ? SCROLL_DRAW_DISTANCE : 0}
+      onScrollBeginDrag={onDragStart}
       overrideProps={LIST_OVERRIDES}
       keyboardShouldPersistTaps="always"
       showsVerticalScrollIndicator={false}
@@ -66,10 +66,10 @@ export function ResultList({
   isReversed,
 }: ResultListProps): React.JSX.Element {
   const listRef = useRef<FlashListRef<number>>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const handleScrollStart = useCallback(() => setIsScrolled(true), []);
+  const [isDraggedSinceQuery, setIsDraggedSinceQuery] = useState(false);
+  const handleDragStart = useCallback(() => setIsDraggedSinceQuery(true), []);
   useEffect(() => {
-    setIsScrolled(false);
+    setIsDraggedSinceQuery(false);
     if (listRef.current?.getAbsoluteLastScrollOffset()) {
       listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
@@ -80,26 +80,30 @@ export function ResultList({
     rank < URGENT_ROW_COUNT ? row : deferredRows[rank],
   );
   // Mounting a cell costs more than filling it, so the urgent ones stay while they are blank.
-  const cellCount = useDeferredValue(
+  const deferredCellCount = useDeferredValue(
     Math.max(rows.length, URGENT_ROW_COUNT),
     0,
   );
+  const urgentRowCount = Math.min(rows.length, URGENT_ROW_COUNT);
+  // Blank cells must not lengthen a list that the user scrolls.
+  const cellCount = isDraggedSinceQuery
+    ? rows.length
+    : Math.max(deferredCellCount, urgentRowCount);
 
   return (
     <View
       aria-hidden={rows.length === 0}
       className="absolute inset-x-3 inset-y-0 overflow-hidden rounded-card"
     >
-      <RowsContext value={currentRows}>
+      <ResultRowsContext value={currentRows}>
         <CellList
           ref={listRef}
-          // Blank cells must not lengthen a list that is being scrolled.
-          cellCount={isScrolled ? rows.length : cellCount}
+          cellCount={cellCount}
           isReversed={isReversed}
-          isScrolled={isScrolled}
-          onScrollStart={handleScrollStart}
+          isDraggedSinceQuery={isDraggedSinceQuery}
+          onDragStart={handleDragStart}
         />
-      </RowsContext>
+      </ResultRowsContext>
     </View>
   );
 }

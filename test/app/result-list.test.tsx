@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createApp, createContactRows } from '../fakes';
+import {
+  listRowTitles,
+  longPressControl,
+  pressControl,
+  startApp,
+  typeQuery,
+} from '../support/render-app';
+
+const apps = [createApp('Zoom', 'us.zoom'), createApp('Zulip', 'com.zulip')];
+const contactRows = [
+  ...createContactRows({ name: 'Xavier', phones: ['555 0101'] }),
+  ...createContactRows({ name: 'Xena', phones: ['555 0102'] }),
+];
+
+/** Shows the first query's top result, then reuses its row for the second's. */
+async function reuseTopRow(firstQuery, secondQuery) {
+  const phone = await startApp({ apps, contactRows });
+  await typeQuery(firstQuery);
+  await typeQuery(secondQuery);
+  return phone;
+}
+
+test('a reused row opens the item that it shows', async () => {
+  const phone = await reuseTopRow('zoo', 'zul');
+  await pressControl(/^Zulip/);
+  await waitFor(() =>
+    expect(phone.state.launches).toMatchObject([{ packageName: 'com.zulip' }]),
+  );
+});
+
+test('a reused row opens the sheet of the item that it shows', async () => {
+  await reuseTopRow('zoo', 'zul');
+  await longPressControl(/^Zulip/);
+  await pressControl('Pin');
+  await typeQuery('');
+  expect(screen.getByRole('button', { name: 'Zulip' })).toBeOnTheScreen();
+});
+
+test("a reused row's button calls the contact that it shows", async () => {
+  const phone = await reuseTopRow('xav', 'xen');
+  await pressControl('Call Xena');
+  await waitFor(() =>
+    expect(phone.state.launches).toMatchObject([{ phoneNumber: '555 0102' }]),
+  );
+});
+
+test("a contact's buttons leave the row with the contact", async () => {
+  await reuseTopRow('xav', 'zul');
+  expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+});
+
+test('the cells that no result fills are hidden', async () => {
+  await reuseTopRow('z', 'zulip');
+  expect(listRowTitles()).toEqual(['Zulip']);
+});
