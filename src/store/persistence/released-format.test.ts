@@ -1,6 +1,10 @@
 import { createFakePhone } from '../../../test/fakes';
-import VERSION_1_ROWS from '../../../test/fixtures/storage-version-1.json';
+import MAIN_ACTIVITY_ROWS from '../../../test/fixtures/storage-version-1-main-activities.json';
+import FIRST_RELEASE_ROWS from '../../../test/fixtures/storage-version-1.json';
 import { loadRuntime } from '../runtime';
+
+// Releases 1.0.0 and 1.1.0 store these rows. Never edit the fixtures.
+const VERSION_1_ROWS = { ...FIRST_RELEASE_ROWS, ...MAIN_ACTIVITY_ROWS };
 
 const storage = Object.fromEntries(
   Object.entries(VERSION_1_ROWS).map(([key, row]) => [
@@ -9,7 +13,6 @@ const storage = Object.fromEntries(
   ]),
 );
 
-// Release 1.0.0 wrote the fixture. Never edit it.
 test.each(Object.keys(VERSION_1_ROWS))(
   'version 1 of %s loads whole',
   async key => {
