@@ -84,11 +84,12 @@ export function SearchIllustration({
         {rows.map((row, index) => (
           <View
             key={row.shortcut.title}
-            className={`min-h-row flex-row items-center gap-3 px-3.5 py-1.5 ${index === 0 ? 'bg-primary-soft' : 'bg-card'}`}
+            className={`min-h-row flex-row items-center gap-3 px-3.5 py-row ${index === 0 ? 'bg-primary-soft' : 'bg-card'}`}
           >
             <ShortcutSummary
               shortcut={row.shortcut}
               highlights={row.highlights}
+              isOnTint={index === 0}
             />
             {renderTrailing(row, index)}
           </View>
