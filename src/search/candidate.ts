@@ -34,7 +34,7 @@ export function calculateTieRank(
   );
 }
 
-export function compareCandidates(
+function compareCandidates(
   a: Candidate<SearchItem>,
   b: Candidate<SearchItem>,
 ): number {

@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../services/subscription';
 /** The class name of the launcher activity that each package's id stands for. */
 export type MainActivities = Readonly<Record<string, string>>;
 
-export interface DeviceContext {
+interface DeviceContext {
   services: Services;
   /** What the app source last listed; see `Source.dependsOnApps`. */
   apps: readonly InstalledApp[];

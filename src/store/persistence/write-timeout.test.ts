@@ -10,13 +10,17 @@ const LONG_DURATION_MS = 60_000;
 
 afterEach(() => jest.useRealTimers());
 
-/** Saves a shortcut whose write does not settle until `finishWrite`. */
-async function timeOutSave() {
+async function startWithFakeTimers() {
   const phone = createFakePhone();
   const { store, environment } = await loadRuntime(phone.services);
   await environment.saveState();
   jest.useFakeTimers();
-  const { storage } = phone.services;
+  return { phone, store, storage: phone.services.storage };
+}
+
+/** Saves a shortcut whose write does not settle until `finishWrite`. */
+async function timeOutSave() {
+  const { phone, store, storage } = await startWithFakeTimers();
   const { setItems } = storage;
   let finishWrite;
   jest.spyOn(storage, 'setItems').mockImplementationOnce(
@@ -87,11 +91,7 @@ test('a write that never settles is reported as a write failure', async () => {
 
 /** Pins two items on a phone whose every write ends just after the timeout. */
 async function pinWithSlowStorage() {
-  const phone = createFakePhone();
-  const { store, environment } = await loadRuntime(phone.services);
-  await environment.saveState();
-  jest.useFakeTimers();
-  const { storage } = phone.services;
+  const { store, storage } = await startWithFakeTimers();
   const { setItems } = storage;
   const writeSpy = jest
     .spyOn(storage, 'setItems')
