@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import React, { useDeferredValue, useMemo, useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow, ChoiceChip } from '../../components/Chip';
@@ -9,6 +9,7 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useIsNarrow } from '../../components/useIsNarrow';
+import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { t } from '../../i18n';
 import type { SourceId } from '../../model/source';
 import { selectIsIndexing } from '../../store/search/ranking-selectors';
@@ -41,7 +42,7 @@ export function ShortcutsScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const [chosenSource, setChosenSource] = useState<SourceId>();
-  const query = useDeferredValue(text);
+  const query = useValueAfterPaint(text);
   const { sections, totalCount } = useShortcutSections(query);
   const isIndexing = useFocusedSelector(selectIsIndexing);
 

@@ -8,10 +8,11 @@ import React, {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import type { ResultRow } from '../result-row';
 import { ResultCell, ResultRowsContext } from './ResultCell';
 
-/** The whole rows that fit above a keyboard. The rest follow in a render that typing interrupts. */
+/** The whole rows that fit above a keyboard. The rest follow their paint. */
 const URGENT_ROW_COUNT = 5;
 /** Rows outside the viewport are drawn only once the user scrolls, up to this many dp. */
 const SCROLL_DRAW_DISTANCE = 250;
@@ -80,7 +81,7 @@ export function ResultList({
     rank < URGENT_ROW_COUNT ? row : deferredRows[rank],
   );
   // Mounting a cell costs more than filling it, so the urgent ones stay while they are blank.
-  const deferredCellCount = useDeferredValue(
+  const deferredCellCount = useValueAfterPaint(
     Math.max(rows.length, URGENT_ROW_COUNT),
     0,
   );
