@@ -9,11 +9,11 @@ import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import { useValueAfterPaint } from '../../components/useValueAfterPaint';
 import { t } from '../../i18n';
 import type { SourceId } from '../../model/source';
 import { selectIsIndexing } from '../../store/search/ranking-selectors';
 import { ShortcutList } from './components/ShortcutList';
+import { useFilterQuery } from './hooks/useFilterQuery';
 import { useFocusedSelector } from './hooks/useFocusedSelector';
 import { useShortcutSections } from './hooks/useShortcutSections';
 import { toListEntries } from './shortcut-sections';
@@ -42,7 +42,7 @@ export function ShortcutsScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const [chosenSource, setChosenSource] = useState<SourceId>();
-  const query = useValueAfterPaint(text);
+  const query = useFilterQuery(text);
   const { sections, totalCount } = useShortcutSections(query);
   const isIndexing = useFocusedSelector(selectIsIndexing);
 
