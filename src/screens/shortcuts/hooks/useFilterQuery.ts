@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_MS = 200;
+const DEBOUNCE_MS = 300;
 
 /**
  * Returns `text` once it has rested, or at once when it is empty. Filtering renders
