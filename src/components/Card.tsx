@@ -31,7 +31,7 @@ export function CardSegment({
   return (
     <View
       aria-hidden={isBlank}
-      className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''} ${isBlank ? 'native:pointer-events-none invisible' : ''}`}
+      className={`bg-card ${isFirst ? 'overflow-hidden rounded-t-card' : ''} ${isLast ? 'overflow-hidden rounded-b-card' : ''} ${isBlank ? 'native:pointer-events-none invisible' : ''}`}
     >
       {children}
     </View>

@@ -3,15 +3,19 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+export type ChipRowHandle = React.ComponentRef<typeof ScrollView>;
+
 interface ChipRowProps {
+  ref?: React.Ref<ChipRowHandle>;
   children: React.ReactNode;
 }
 
 /** A row of chips that scrolls sideways from one edge of the screen to the other. */
-export function ChipRow({ children }: ChipRowProps): React.JSX.Element {
+export function ChipRow({ ref, children }: ChipRowProps): React.JSX.Element {
   return (
     <View>
       <ScrollView
+        ref={ref}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

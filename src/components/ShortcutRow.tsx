@@ -1,25 +1,13 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
-import React, {
-  createContext,
-  memo,
-  useContext,
-  useDeferredValue,
-} from 'react';
+import React, { createContext, memo, useContext } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import type { GlyphName } from '../model/icon';
 import { useTheme } from '../theme/ThemeProvider';
-import { IconButton } from './IconButton';
 import { LineIcon } from './LineIcon';
+import { type RowButton, RowButtons } from './RowButtons';
 import { ShortcutSummary, type ShortcutSummaryProps } from './ShortcutSummary';
 import { Touchable } from './Touchable';
 import { useIsNarrow } from './useIsNarrow';
-
-export interface RowButton {
-  label: string;
-  glyph: GlyphName;
-  onPress: () => void;
-}
 
 interface RowContent {
   summary: React.ReactNode;
@@ -36,25 +24,8 @@ function RowSummary(): React.ReactNode {
   return useContext(RowContentContext).summary;
 }
 
-function RowButtons(): React.ReactNode {
-  const { buttons } = useContext(RowContentContext);
-  // Mounting buttons costs more than the rest of a reused row, so added ones follow its paint.
-  const shownButtons = buttons.slice(0, useDeferredValue(buttons.length));
-  return (
-    shownButtons.length > 0 && (
-      <View className="-ml-2.5 mr-2 flex-row">
-        {shownButtons.map((button, index) => (
-          <IconButton
-            key={index}
-            variant="tonal"
-            icon={button.glyph}
-            label={button.label}
-            onPress={button.onPress}
-          />
-        ))}
-      </View>
-    )
-  );
+function RowActions(): React.JSX.Element {
+  return <RowButtons buttons={useContext(RowContentContext).buttons} />;
 }
 
 interface RowFrameProps {
@@ -81,7 +52,7 @@ const RowFrame = memo(function RowFrameContent({
       >
         <RowSummary />
       </Touchable>
-      <RowButtons />
+      <RowActions />
     </View>
   );
 });

@@ -13,6 +13,8 @@ export type ShortcutAppearance = Pick<
   'source' | 'title' | 'subtitle' | 'tag' | 'icon'
 >;
 
+const SOURCE_TAGS = t('common.sourceTags', { returnObjects: true });
+
 function renderTitle(title: string, highlights: Highlights): React.ReactNode[] {
   const parts: React.ReactNode[] = [];
   let offset = 0;
@@ -45,7 +47,7 @@ const SourceTag = memo(function SourceTagContent({
       numberOfLines={1}
       className={`rounded-tag px-1.5 ${isOnTint ? 'bg-card' : 'bg-control'}`}
     >
-      {tag ?? t(`common.sourceTags.${source}`)}
+      {tag ?? SOURCE_TAGS[source]}
     </AppText>
   );
 });
@@ -94,7 +96,7 @@ export interface ShortcutSummaryProps extends Pick<
 }
 
 /** A shortcut's icon, title, source tag and subtitle, for a row to lay out. */
-export function ShortcutSummary({
+export const ShortcutSummary = memo(function ShortcutSummaryContent({
   shortcut: { icon, title, source, tag, subtitle },
   highlights = [],
   ...detailOptions
@@ -115,4 +117,4 @@ export function ShortcutSummary({
       </View>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { RowButton } from '../../components/ShortcutRow';
+import type { RowButton } from '../../components/RowButtons';
 import type {
   Highlights,
   ShortcutAppearance,

@@ -1,4 +1,10 @@
-import React, { createContext, memo, useContext } from 'react';
+import React, {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import { CardSegment } from '../../../components/Card';
 import { ShortcutRow } from '../../../components/ShortcutRow';
 import type { ResultRow } from '../result-row';
@@ -8,7 +14,7 @@ export const ResultRowsContext = createContext<
   readonly (ResultRow | undefined)[]
 >([]);
 
-/** Has the views that most results need. */
+/** Has the views that most results need, and no action. */
 const BLANK_ROW: ResultRow = {
   shortcut: {
     source: 'contact',
@@ -21,27 +27,59 @@ const BLANK_ROW: ResultRow = {
   onLongPress() {},
 };
 
-interface RowSegmentProps {
+interface RetainedRowProps {
   row: ResultRow | undefined;
   isEnterTarget: boolean;
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-const RowSegment = memo(function RowSegmentContent({
+/** Without a row it is not shown, so it keeps its last icon and text. It drops the actions, which a keyboard could still reach. */
+const RetainedRow = memo(function RetainedRowContent({
   row,
   isEnterTarget,
-  ...position
+}: RetainedRowProps): React.JSX.Element {
+  const blankRowRef = useRef(BLANK_ROW);
+  useEffect(() => {
+    if (row) {
+      const { shortcut, highlights } = row;
+      blankRowRef.current = { ...BLANK_ROW, shortcut, highlights };
+    }
+  }, [row]);
+  return (
+    <ShortcutRow
+      {...(row ?? blankRowRef.current)}
+      isEnterTarget={isEnterTarget}
+    />
+  );
+});
+
+interface RankProps {
+  rank: number;
+}
+
+function RankedRow({ rank }: RankProps): React.JSX.Element {
+  const row = useContext(ResultRowsContext)[rank];
+  return <RetainedRow row={row} isEnterTarget={rank === 0} />;
+}
+
+interface RowSegmentProps extends RankProps {
+  isFirst: boolean;
+  isLast: boolean;
+  isBlank: boolean;
+}
+
+/** Does not render when only its row changes. */
+const RowSegment = memo(function RowSegmentContent({
+  rank,
+  ...segmentProps
 }: RowSegmentProps): React.JSX.Element {
   return (
-    <CardSegment {...position} isBlank={row === undefined}>
-      <ShortcutRow {...(row ?? BLANK_ROW)} isEnterTarget={isEnterTarget} />
+    <CardSegment {...segmentProps}>
+      <RankedRow rank={rank} />
     </CardSegment>
   );
 });
 
-interface ResultCellProps {
-  rank: number;
+interface ResultCellProps extends RankProps {
   isReversed: boolean;
 }
 
@@ -55,10 +93,11 @@ export function ResultCell({
   const isWorst = rank === rows.length - 1;
   return (
     <RowSegment
-      row={rows[rank]}
-      isEnterTarget={isBest}
+      rank={rank}
       isFirst={isReversed ? isWorst : isBest}
       isLast={isReversed ? isBest : isWorst}
+      // An empty list hides all its cells at once.
+      isBlank={rows.length > 0 && rows[rank] === undefined}
     />
   );
 }

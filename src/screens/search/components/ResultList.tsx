@@ -90,11 +90,12 @@ export function ResultList({
   const cellCount = isDraggedSinceQuery
     ? rows.length
     : Math.max(deferredCellCount, urgentRowCount);
+  const isEmpty = rows.length === 0;
 
   return (
     <View
-      aria-hidden={rows.length === 0}
-      className="absolute inset-x-3 inset-y-0 overflow-hidden rounded-card"
+      aria-hidden={isEmpty}
+      className={`absolute inset-x-3 inset-y-0 overflow-hidden rounded-card ${isEmpty ? 'native:pointer-events-none invisible' : ''}`}
     >
       <ResultRowsContext value={currentRows}>
         <CellList

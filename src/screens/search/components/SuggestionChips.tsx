@@ -1,10 +1,10 @@
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import Search from 'lucide-react-native/icons/search';
-import React, { memo } from 'react';
+import React, { memo, useEffect, useRef } from 'react';
 import type { SearchProvider } from '../../../app-search/provider';
 import { formatScope } from '../../../app-search/query-scope';
-import { ChipRow } from '../../../components/Chip';
+import { ChipRow, type ChipRowHandle } from '../../../components/Chip';
 import { t } from '../../../i18n';
 import { selectDefaultProvider } from '../../../store/app-search/provider-selectors';
 import { searchInApp } from '../../../store/app-search/recent-search-thunks';
@@ -13,13 +13,16 @@ import type { RunLaunch } from '../hooks/useLaunch';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { SplitChip } from './SplitChip';
 
-export interface SuggestionChipsProps {
-  /** The typed text without a scope's keyword. */
-  query: string;
-  scopedProvider: SearchProvider | undefined;
+export interface ChipOptions {
   isInputBelow: boolean;
   runLaunch: RunLaunch;
   onFill: (text: string) => void;
+}
+
+interface SuggestionChipsProps extends ChipOptions {
+  /** The typed text without a scope's keyword. */
+  query: string;
+  scopedProvider: SearchProvider | undefined;
 }
 
 interface SuggestionChipProps extends SuggestionChipsProps {
@@ -59,13 +62,16 @@ export function SuggestionChips({
   const defaultProvider = useAppSelector(selectDefaultProvider);
   const provider = chipProps.scopedProvider ?? defaultProvider;
   const response = useSuggestions(query, provider.category ?? 'web');
+  const rowRef = useRef<ChipRowHandle>(null);
+  useEffect(() => {
+    rowRef.current?.scrollTo({ x: 0, animated: false });
+  }, [response?.query]);
   if (!response) {
     return null;
   }
 
   return (
-    // The key scrolls each new response back to the start.
-    <ChipRow key={response.query}>
+    <ChipRow ref={rowRef}>
       {response.suggestions.map(suggestion => (
         <SuggestionChip
           key={suggestion}

@@ -1,59 +1,81 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
+import React, { useContext, useDeferredValue } from 'react';
+import { parseScope } from '../../../app-search/query-scope';
 import { canSendQuery } from '../../../app-search/suggestion-privacy';
 import { ChipRow } from '../../../components/Chip';
 import { t } from '../../../i18n';
+import { selectEnabledProviders } from '../../../store/app-search/provider-selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { useSuggestionConsent } from '../../search-apps/hooks/useSuggestionConsent';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { HasQueryContext, QueryContext } from '../query-context';
 import { SplitChip } from './SplitChip';
-import { SuggestionChips, type SuggestionChipsProps } from './SuggestionChips';
+import { type ChipOptions, SuggestionChips } from './SuggestionChips';
 import { TapBarrier } from './TapBarrier';
 
-interface SuggestionRowProps extends SuggestionChipsProps {
-  hasText: boolean;
-  /** False for text that another app handed in. */
-  isEdited: boolean;
+/** The chips for the typed text, if it may be sent. They follow the results' paint. */
+function QueryChips(options: ChipOptions): React.ReactNode {
+  const { text, isEdited } = useContext(QueryContext);
+  const scope = parseScope(text, useAppSelector(selectEnabledProviders));
+  const query = scope?.query ?? text.trim();
+  const isSendable = isEdited && canSendQuery(query);
+  const chips = useDeferredValue(
+    isSendable && (
+      <SuggestionChips
+        query={query}
+        scopedProvider={scope?.provider}
+        {...options}
+      />
+    ),
+  );
+  return isSendable && chips;
+}
+
+/** Follows the first letter's paint. */
+function SuggestionOffer(): React.ReactNode {
+  const hasQuery = useContext(HasQueryContext);
+  const { requestConsent, declineConsent } = useSuggestionConsent();
+  return (
+    useDeferredValue(hasQuery) && (
+      <ChipRow>
+        <SplitChip
+          icon={Sparkles}
+          color="primary"
+          label={t('appSearch.suggestions.offer')}
+          onPress={requestConsent}
+          secondaryAction={{
+            icon: X,
+            label: t('appSearch.suggestions.decline'),
+            onPress: declineConsent,
+          }}
+        />
+      </ChipRow>
+    )
+  );
+}
+
+interface SuggestionRowProps extends ChipOptions {
   /** Omits the offer and its row. The chips are unaffected. */
   isCompact: boolean;
 }
 
 /** The chips, or the one-time offer of them. Its height is fixed, so results never shift. */
 export function SuggestionRow({
-  hasText,
-  isEdited,
   isCompact,
-  ...chipProps
+  ...chipOptions
 }: SuggestionRowProps): React.JSX.Element | null {
   const isOn = useAppSelector(state => state.settings.suggestionsOn);
   const isAsked = useAppSelector(state => state.settings.suggestionsAsked);
   const isOnline = useIsOnline();
-  const { requestConsent, declineConsent } = useSuggestionConsent();
   if (!isOn && (isAsked || isCompact)) {
     return null;
   }
 
   return (
     <TapBarrier testID="suggestion-row" className="-my-1.5 h-12">
-      {isOnline && isOn && isEdited && canSendQuery(chipProps.query) && (
-        <SuggestionChips {...chipProps} />
-      )}
-      {isOnline && !isOn && hasText && (
-        <ChipRow>
-          <SplitChip
-            icon={Sparkles}
-            color="primary"
-            label={t('appSearch.suggestions.offer')}
-            onPress={requestConsent}
-            secondaryAction={{
-              icon: X,
-              label: t('appSearch.suggestions.decline'),
-              onPress: declineConsent,
-            }}
-          />
-        </ChipRow>
-      )}
+      {isOnline &&
+        (isOn ? <QueryChips {...chipOptions} /> : <SuggestionOffer />)}
     </TapBarrier>
   );
 }

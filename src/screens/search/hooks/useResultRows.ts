@@ -4,7 +4,7 @@ import {
   parseScope,
   type QueryScope,
 } from '../../../app-search/query-scope';
-import type { RowButton } from '../../../components/ShortcutRow';
+import type { RowButton } from '../../../components/RowButtons';
 import { t } from '../../../i18n';
 import type { Shortcut } from '../../../model/shortcut';
 import type { Target } from '../../../model/target';

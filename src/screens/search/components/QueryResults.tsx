@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import React, { useContext } from 'react';
+import { ToastSlot } from '../../../components/ToastProvider';
+import { HasQueryContext, QueryContext } from '../query-context';
+import type { ResultRow } from '../result-row';
+import { NoResults } from './NoResults';
+import { ResultList } from './ResultList';
+import { StackedCards } from './StackedCards';
+
+interface QueryResultsProps {
+  isCompact: boolean;
+  isReversed: boolean;
+  listRows: (text: string) => ResultRow[];
+}
+
+export function QueryResults({
+  isCompact,
+  isReversed,
+  listRows,
+}: QueryResultsProps): React.JSX.Element {
+  const { text } = useContext(QueryContext);
+  const hasQuery = useContext(HasQueryContext);
+  const isFocused = useIsFocused();
+  const rows = hasQuery ? listRows(text) : [];
+  return (
+    <>
+      <ResultList query={text} rows={rows} isReversed={isReversed} />
+      {hasQuery && rows.length === 0 && (
+        <StackedCards isReversed={isReversed}>
+          <NoResults isCompact={isCompact} />
+        </StackedCards>
+      )}
+      {hasQuery && isFocused && (
+        <ToastSlot edge={isReversed ? 'top' : 'bottom'} />
+      )}
+    </>
+  );
+}
