@@ -1,4 +1,10 @@
-import React, { createContext, useContext, useEffect, useState } from 'react';
+import React, {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { Toast, type ToastContent } from './Toast';
 
@@ -29,10 +35,14 @@ export function ToastSlot(props: ToastSlotProps): React.JSX.Element | null {
   const setContent = useContext(ToastContext);
   const setSlotCount = useContext(SlotContext);
 
-  useEffect(() => {
-    setSlotCount(count => count + 1);
-    return () => setSlotCount(count => count - 1);
-  }, [setSlotCount]);
+  // Without a toast it is not counted, so mounting it on a keystroke renders nothing above it.
+  const hasToast = content !== null;
+  useLayoutEffect(() => {
+    if (hasToast) {
+      setSlotCount(count => count + 1);
+      return () => setSlotCount(count => count - 1);
+    }
+  }, [hasToast, setSlotCount]);
 
   return (
     content && (

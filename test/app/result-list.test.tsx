@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createApp, createContactRows } from '../fakes';
 import {
+  launchTopResult,
   listRowTitles,
   longPressControl,
   pressControl,
@@ -53,5 +54,20 @@ test("a contact's buttons leave the row with the contact", async () => {
 
 test('the cells that no result fills are hidden', async () => {
   await reuseTopRow('z', 'zulip');
+  expect(listRowTitles()).toEqual(['Zulip']);
+});
+
+test('a hidden row opens nothing', async () => {
+  const phone = await reuseTopRow('zoo', '');
+  await fireEvent.press(
+    screen.getByRole('button', { name: /^Zoom/, includeHiddenElements: true }),
+  );
+  await launchTopResult(phone, 'zul');
+  expect(phone.state.launches).toMatchObject([{ packageName: 'com.zulip' }]);
+});
+
+test('the start view returns with the item that was just opened', async () => {
+  const phone = await startApp({ apps });
+  await launchTopResult(phone, 'zul');
   expect(listRowTitles()).toEqual(['Zulip']);
 });

@@ -83,3 +83,16 @@ for (const fault of ['delay', '401', '500'] as const) {
     await expect(getChips(page).first()).toHaveText('pizza near me');
   });
 }
+
+test('new suggestions scroll the chips back to the first', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(SUGGESTIONS_ON);
+  await getSearchField(page).fill('lof');
+  await getChips(page).last().scrollIntoViewIfNeeded();
+  await expect(getChips(page).first()).not.toBeInViewport();
+
+  await getSearchField(page).fill('lofi');
+  await expect(getChips(page).first()).toBeInViewport({ ratio: 1 });
+});
