@@ -31,6 +31,8 @@ export function CardSegment({
   return (
     <View
       aria-hidden={isBlank}
+      // Android would otherwise move the children whenever the segment starts or stops clipping.
+      collapsable={false}
       className={`bg-card ${isFirst ? 'overflow-hidden rounded-t-card' : ''} ${isLast ? 'overflow-hidden rounded-b-card' : ''} ${isBlank ? 'native:pointer-events-none invisible' : ''}`}
     >
       {children}

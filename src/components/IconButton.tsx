@@ -15,7 +15,7 @@ interface ButtonIconProps {
   variant?: keyof typeof ICON_COLORS;
 }
 
-/** Memoized, because a result's buttons get new handlers on each keystroke. */
+/** Memoized, because a reused row's buttons change their labels and keep their icons. */
 const ButtonIcon = memo(function ButtonIconContent({
   icon,
   variant = 'plain',

@@ -20,11 +20,11 @@ const RowContentContext = createContext<RowContent>({
   buttons: [],
 });
 
-function RowSummary(): React.ReactNode {
+function ContextRowSummary(): React.ReactNode {
   return useContext(RowContentContext).summary;
 }
 
-function RowActions(): React.JSX.Element {
+function ContextRowButtons(): React.JSX.Element {
   return <RowButtons buttons={useContext(RowContentContext).buttons} />;
 }
 
@@ -50,9 +50,9 @@ const RowFrame = memo(function RowFrameContent({
         {...pressHandlers}
         className="min-h-row flex-1 flex-row items-center gap-3 px-3.5 py-row"
       >
-        <RowSummary />
+        <ContextRowSummary />
       </Touchable>
-      <RowActions />
+      <ContextRowButtons />
     </View>
   );
 });

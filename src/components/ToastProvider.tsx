@@ -35,7 +35,7 @@ export function ToastSlot(props: ToastSlotProps): React.JSX.Element | null {
   const setContent = useContext(ToastContext);
   const setSlotCount = useContext(SlotContext);
 
-  // Without a toast it is not counted, so mounting it on a keystroke renders nothing above it.
+  // Counted only during a toast, so that a keystroke that mounts it does not render `ToastProvider`.
   const hasToast = content !== null;
   useLayoutEffect(() => {
     if (hasToast) {

@@ -51,6 +51,27 @@ test('an item launched twice by its initials ranks first for one letter', async 
   await expect(getRowTitles(page).first()).toHaveText('YouTube Music');
 });
 
+test('the start view returns scrolled to its first item', async ({
+  page,
+  openApp,
+  phone,
+}) => {
+  await page.setViewportSize({ width: 360, height: 420 });
+  await openApp();
+  for (const title of ['Gmail', 'Spotify', 'Firefox', 'WhatsApp', 'YouTube']) {
+    await getSearchField(page).fill(title);
+    await pressButton(page, new RegExp(`^${title} App`));
+    await expect(getSearchField(page)).toHaveValue('');
+    await phone.returnToApp();
+  }
+  await getRowTitles(page).last().scrollIntoViewIfNeeded();
+  await expect(getRowTitles(page).first()).not.toBeInViewport();
+
+  await getSearchField(page).fill('bo');
+  await getSearchField(page).fill('');
+  await expect(getRowTitles(page).first()).toBeInViewport();
+});
+
 test('a tap beside the results closes the overlay', async ({
   page,
   openApp,

@@ -32,7 +32,10 @@ interface RetainedRowProps {
   isEnterTarget: boolean;
 }
 
-/** Without a row it is not shown, so it keeps its last icon and text. It drops the actions, which a keyboard could still reach. */
+/**
+ * While `row` is undefined, keeps the previous icon and text, which saves rendering a hidden row.
+ * It drops the handlers, because on Android a keyboard can still focus that row.
+ */
 const RetainedRow = memo(function RetainedRowContent({
   row,
   isEnterTarget,
@@ -96,7 +99,7 @@ export function ResultCell({
       rank={rank}
       isFirst={isReversed ? isWorst : isBest}
       isLast={isReversed ? isBest : isWorst}
-      // An empty list hides all its cells at once.
+      // `ResultList` hides an empty list as a whole.
       isBlank={rows.length > 0 && rows[rank] === undefined}
     />
   );

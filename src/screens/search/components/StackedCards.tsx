@@ -1,6 +1,22 @@
-import React, { useRef } from 'react';
+import React, { useCallback, useContext, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { HasQueryContext } from '../query-context';
 import { TapBarrier } from './TapBarrier';
+
+interface EmptyQueryListenerProps {
+  onEmptyQuery: () => void;
+}
+
+/** A component rather than a hook, so that the first letter does not render its parent. */
+function EmptyQueryListener({ onEmptyQuery }: EmptyQueryListenerProps): null {
+  const hasQuery = useContext(HasQueryContext);
+  useEffect(() => {
+    if (!hasQuery) {
+      onEmptyQuery();
+    }
+  }, [hasQuery, onEmptyQuery]);
+  return null;
+}
 
 interface StackedCardsProps {
   /** Stacks the cards upwards from an input at the bottom. */
@@ -15,11 +31,14 @@ export function StackedCards({
   const scrollRef = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const directionClass = isReversed ? 'flex-col-reverse' : 'flex-col';
 
-  function handleResize(): void {
+  const scrollToFirstCard = useCallback(() => {
     if (isReversed) {
       scrollRef.current?.scrollToEnd({ animated: false });
+    } else {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
-  }
+  }, [isReversed]);
+  const handleResize = isReversed ? scrollToFirstCard : undefined;
 
   return (
     <View className="mx-3 flex-1 overflow-hidden rounded-control">
@@ -35,6 +54,7 @@ export function StackedCards({
           {children}
         </TapBarrier>
       </ScrollView>
+      <EmptyQueryListener onEmptyQuery={scrollToFirstCard} />
     </View>
   );
 }
