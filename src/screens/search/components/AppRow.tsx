@@ -12,6 +12,7 @@ import { searchInApp } from '../../../store/app-search/recent-search-thunks';
 import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { RunLaunch } from '../hooks/useLaunch';
+import { useQueryStore } from '../query-store';
 import { TapBarrier } from './TapBarrier';
 
 const SCREEN_MARGIN = 12;
@@ -20,16 +21,15 @@ const MIN_COLUMN_WIDTH = { labelled: 64, compact: 50 };
 interface AppRowProps {
   /** Leaves out the names, where the keyboard leaves little room. */
   isCompact: boolean;
-  getText: () => string;
   runLaunch: RunLaunch;
 }
 
 /** The apps that can run the typed query. It does not render again on a keystroke. */
 export const AppRow = memo(function AppRowContent({
   isCompact,
-  getText,
   runLaunch,
 }: AppRowProps): React.JSX.Element {
+  const { getQuery } = useQueryStore();
   const providers = useAppSelector(selectEnabledProviders);
   const { fontScale } = useTheme();
   const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
@@ -41,8 +41,9 @@ export const AppRow = memo(function AppRowContent({
   const columnStyle = { width: rowWidth / columnCount };
 
   function handleSelect(provider: SearchProvider): void {
+    const { text } = getQuery();
     // A keyword with nothing after it is an ordinary query here.
-    const query = parseScope(getText(), providers)?.query || getText().trim();
+    const query = parseScope(text, providers)?.query || text.trim();
     runLaunch(searchInApp(provider, query));
   }
 

@@ -1,10 +1,10 @@
-import React, { useContext } from 'react';
+import React from 'react';
 import { SearchField } from '../../../components/SearchField';
 import type { TextInputHandle } from '../../../components/TextField';
 import { t } from '../../../i18n';
 import type { RunLaunch } from '../hooks/useLaunch';
 import { useSubmit } from '../hooks/useSubmit';
-import { QueryContext } from '../query-context';
+import { useQuery, useQueryStore } from '../query-store';
 import type { ResultRow } from '../result-row';
 
 const PLACEHOLDER = t('search.placeholder');
@@ -13,16 +13,15 @@ interface QueryFieldProps {
   ref: React.Ref<TextInputHandle>;
   listRows: (text: string) => ResultRow[];
   runLaunch: RunLaunch;
-  onChangeText: (text: string) => void;
 }
 
 export function QueryField({
   ref,
   listRows,
   runLaunch,
-  onChangeText,
 }: QueryFieldProps): React.JSX.Element {
-  const { text } = useContext(QueryContext);
+  const { text } = useQuery();
+  const { setText } = useQueryStore();
   const submitText = useSubmit(text, listRows, runLaunch);
   return (
     <SearchField
@@ -34,7 +33,7 @@ export function QueryField({
       enterKeyHint="go"
       submitBehavior="submit"
       value={text}
-      onChangeText={onChangeText}
+      onChangeText={setText}
       // The event's text is the field's own, which state may still trail.
       onSubmitEditing={event => submitText(event.nativeEvent.text)}
     />

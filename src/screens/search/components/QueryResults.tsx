@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useContext } from 'react';
+import React from 'react';
 import { ToastSlot } from '../../../components/ToastProvider';
-import { HasQueryContext, QueryContext } from '../query-context';
+import { useHasQuery, useQuery } from '../query-store';
 import type { ResultRow } from '../result-row';
 import { NoResults } from './NoResults';
 import { ResultList } from './ResultList';
@@ -18,8 +18,8 @@ export function QueryResults({
   isReversed,
   listRows,
 }: QueryResultsProps): React.JSX.Element {
-  const { text } = useContext(QueryContext);
-  const hasQuery = useContext(HasQueryContext);
+  const { text } = useQuery();
+  const hasQuery = useHasQuery();
   const isFocused = useIsFocused();
   const rows = hasQuery ? listRows(text) : [];
   return (

@@ -1,6 +1,6 @@
-import React, { useContext, useDeferredValue } from 'react';
+import React, { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { HasQueryContext } from '../query-context';
+import { useHasQuery } from '../query-store';
 
 interface VisibilityProps {
   children: React.ReactNode;
@@ -10,7 +10,7 @@ interface VisibilityProps {
 export function ShownWithQuery({
   children,
 }: VisibilityProps): React.JSX.Element {
-  const hasQuery = useContext(HasQueryContext);
+  const hasQuery = useHasQuery();
   const isVisible = useDeferredValue(hasQuery) && hasQuery;
   return (
     <View
@@ -26,7 +26,7 @@ export function ShownWithQuery({
 export function ShownWithoutQuery({
   children,
 }: VisibilityProps): React.JSX.Element {
-  const hasQuery = useContext(HasQueryContext);
+  const hasQuery = useHasQuery();
   return (
     <View
       aria-hidden={hasQuery}

@@ -1,6 +1,6 @@
-import React, { useCallback, useContext, useEffect, useRef } from 'react';
+import React, { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { HasQueryContext } from '../query-context';
+import { useHasQuery } from '../query-store';
 import { TapBarrier } from './TapBarrier';
 
 interface EmptyQueryListenerProps {
@@ -9,7 +9,7 @@ interface EmptyQueryListenerProps {
 
 /** A component rather than a hook, so that the first letter does not render its parent. */
 function EmptyQueryListener({ onEmptyQuery }: EmptyQueryListenerProps): null {
-  const hasQuery = useContext(HasQueryContext);
+  const hasQuery = useHasQuery();
   useEffect(() => {
     if (!hasQuery) {
       onEmptyQuery();

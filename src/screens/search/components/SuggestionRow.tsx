@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import React, { useContext, useDeferredValue } from 'react';
+import React, { useDeferredValue } from 'react';
 import { parseScope } from '../../../app-search/query-scope';
 import { canSendQuery } from '../../../app-search/suggestion-privacy';
 import { ChipRow } from '../../../components/Chip';
@@ -9,14 +9,14 @@ import { selectEnabledProviders } from '../../../store/app-search/provider-selec
 import { useAppSelector } from '../../../store/hooks';
 import { useSuggestionConsent } from '../../search-apps/hooks/useSuggestionConsent';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { HasQueryContext, QueryContext } from '../query-context';
+import { useHasQuery, useQuery } from '../query-store';
 import { SplitChip } from './SplitChip';
 import { type ChipOptions, SuggestionChips } from './SuggestionChips';
 import { TapBarrier } from './TapBarrier';
 
 /** The chips for the typed text, if it may be sent. They follow the results' paint. */
 function QueryChips(options: ChipOptions): React.ReactNode {
-  const { text, isEdited } = useContext(QueryContext);
+  const { text, isEdited } = useQuery();
   const scope = parseScope(text, useAppSelector(selectEnabledProviders));
   const query = scope?.query ?? text.trim();
   const isSendable = isEdited && canSendQuery(query);
@@ -34,7 +34,7 @@ function QueryChips(options: ChipOptions): React.ReactNode {
 
 /** Follows the first letter's paint. */
 function SuggestionOffer(): React.ReactNode {
-  const hasQuery = useContext(HasQueryContext);
+  const hasQuery = useHasQuery();
   const { requestConsent, declineConsent } = useSuggestionConsent();
   return (
     useDeferredValue(hasQuery) && (
