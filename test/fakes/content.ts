@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { Chats } from '../../src/services/chats';
 import type { Contacts } from '../../src/services/contacts';
 import type {
@@ -34,14 +35,18 @@ function getFileGroup(file: DeviceFile): FileGroup {
   return /^(image|video)\//.test(file.mimeType ?? '') ? 'media' : 'documents';
 }
 
+/** Memoized, because MediaStore selects a page off the JavaScript thread. */
+const listGroupFiles = lruMemoize(
+  (files: readonly DeviceFile[], group: FileGroup): DeviceFile[] =>
+    files.filter(file => getFileGroup(file) === group),
+);
+
 export function createFakeFiles(store: PhoneStore): Files {
   const { state } = store;
   return {
     async listFiles(group, offset, limit) {
       assertPermission(state, 'files');
-      return state.files
-        .filter(file => getFileGroup(file) === group)
-        .slice(offset, offset + limit);
+      return listGroupFiles(state.files, group).slice(offset, offset + limit);
     },
     subscribe: watchChanges(store, 'files'),
   };
