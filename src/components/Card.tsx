@@ -1,5 +1,6 @@
 import React from 'react';
 import { View, type ViewProps } from 'react-native';
+import { INVISIBLE_CLASS } from './invisible-class';
 
 export function Card({
   className = '',
@@ -33,7 +34,7 @@ export function CardSegment({
       aria-hidden={isBlank}
       // Android would otherwise move the children whenever the segment starts or stops clipping.
       collapsable={false}
-      className={`bg-card ${isFirst ? 'overflow-hidden rounded-t-card' : ''} ${isLast ? 'overflow-hidden rounded-b-card' : ''} ${isBlank ? 'native:pointer-events-none invisible' : ''}`}
+      className={`bg-card ${isFirst ? 'overflow-hidden rounded-t-card' : ''} ${isLast ? 'overflow-hidden rounded-b-card' : ''} ${isBlank ? INVISIBLE_CLASS : ''}`}
     >
       {children}
     </View>

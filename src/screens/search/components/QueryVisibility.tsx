@@ -1,5 +1,6 @@
 import React, { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { INVISIBLE_CLASS } from '../../../components/invisible-class';
 import { useHasQuery } from '../query-store';
 
 interface VisibilityProps {
@@ -13,10 +14,7 @@ export function ShownWithQuery({
   const hasQuery = useHasQuery();
   const isVisible = useDeferredValue(hasQuery) && hasQuery;
   return (
-    <View
-      aria-hidden={!isVisible}
-      className={isVisible ? '' : 'native:pointer-events-none invisible'}
-    >
+    <View aria-hidden={!isVisible} className={isVisible ? '' : INVISIBLE_CLASS}>
       {children}
     </View>
   );

@@ -8,6 +8,7 @@ import React, {
   useState,
 } from 'react';
 import { View } from 'react-native';
+import { INVISIBLE_CLASS } from '../../../components/invisible-class';
 import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
 import type { ResultRow } from '../result-row';
 import { ResultCell, ResultRowsContext } from './ResultCell';
@@ -95,7 +96,7 @@ export function ResultList({
   return (
     <View
       aria-hidden={isEmpty}
-      className={`absolute inset-x-3 inset-y-0 overflow-hidden rounded-card ${isEmpty ? 'native:pointer-events-none invisible' : ''}`}
+      className={`absolute inset-x-3 inset-y-0 overflow-hidden rounded-card ${isEmpty ? INVISIBLE_CLASS : ''}`}
     >
       <ResultRowsContext value={currentRows}>
         <CellList
