@@ -7,6 +7,7 @@ const BUCKETS_PER_ENTRY = 48;
 const MAX_BUCKET_COUNT = 499_978;
 const BUCKETS_PER_STEP = 4096;
 const MAX_UINT16_ENTRY_COUNT = 2 ** 16;
+const POOL_BUFFER_LENGTH = 16_384;
 
 /** Ascending entry indexes. */
 export type PostingList = Uint16Array | Uint32Array;
@@ -16,6 +17,25 @@ export interface PostingLists {
   /** Bucket `n` spans `entryIndexes` from `offsets[n]` to `offsets[n + 1]`. */
   offsets: Uint32Array;
   entryIndexes: PostingList;
+}
+
+/**
+ * Returns a function that copies its values into a buffer shared with other calls.
+ * With one buffer for each entry, freeing them pauses the app for several frames.
+ */
+function createArrayPool(): (values: readonly number[]) => Uint32Array {
+  let buffer = new Uint32Array(0);
+  let end = 0;
+  return values => {
+    if (end + values.length > buffer.length) {
+      buffer = new Uint32Array(Math.max(POOL_BUFFER_LENGTH, values.length));
+      end = 0;
+    }
+    const start = end;
+    end += values.length;
+    buffer.set(values, start);
+    return buffer.subarray(start, end);
+  };
 }
 
 /** A counting sort of every entry's keys by bucket. */
@@ -29,6 +49,7 @@ export function* buildPostingLists(
   // A bucket's length, then its last entry index plus 1. Adjacent, they cost one cache miss.
   const counters = new Uint32Array(bucketCount * 2);
   const bucketsByEntry: Uint32Array[] = [];
+  const copyToPool = createArrayPool();
   for (const entry of entries) {
     const entryNumber = bucketsByEntry.length + 1;
     const keys = listEntryKeys(entry);
@@ -45,7 +66,7 @@ export function* buildPostingLists(
       }
     }
     keys.length = distinctCount;
-    bucketsByEntry.push(new Uint32Array(keys));
+    bucketsByEntry.push(copyToPool(keys));
     yield;
   }
 
