@@ -19,6 +19,20 @@ test.each([
   expect(buttons.map(({ label }) => label)).toEqual(expectedLabels);
 });
 
+test('other tasks run while a slow phone converts its contacts', async () => {
+  let now = 0;
+  const clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => (now += 20));
+  const otherTask = jest.fn();
+  setTimeout(otherTask, 0);
+
+  await readContact({});
+  clockSpy.mockRestore();
+
+  expect(otherTask).toHaveBeenCalled();
+});
+
 test('the buttons use the default number', async () => {
   const { buttons } = await readContact({
     phones: ['555 0101', { value: '555 0102', isDefault: true }],

@@ -1,5 +1,6 @@
 import { createViewIntent } from '../launch/intents';
 import { createShortcutId, type Shortcut } from '../model/shortcut';
+import { runInSlices, type SlicedTask } from '../search';
 import type { ContactRow } from '../services/contacts';
 import { groupBy, removeDuplicates } from './collections';
 import {
@@ -22,8 +23,6 @@ const MIME_TYPES = {
 };
 const ID_PREFIX = createShortcutId('contact', '');
 const CONTACTS_URI = 'content://com.android.contacts/contacts';
-/** The number of contacts that are converted between two yields. */
-const BATCH_SIZE = 100;
 
 /** The non-empty values of one MIME type, the default first. */
 function listValues(rows: ContactRow[], mimeType: string): ContactAddress[] {
@@ -93,6 +92,16 @@ function createShortcut(key: string, rows: ContactRow[]): Shortcut[] {
   ];
 }
 
+function* createShortcuts(rows: readonly ContactRow[]): SlicedTask<Shortcut[]> {
+  const rowsByKey = groupBy(rows, row => row.lookupKey || `#${row.contactId}`);
+  const shortcuts: Shortcut[] = [];
+  for (const [key, contactRows] of rowsByKey) {
+    shortcuts.push(...createShortcut(key, contactRows));
+    yield;
+  }
+  return shortcuts;
+}
+
 export const contactSource: Source = {
   id: 'contact',
   permission: 'contacts',
@@ -101,17 +110,12 @@ export const contactSource: Source = {
       ...Object.values(MIME_TYPES),
       ...MESSENGERS.flatMap(({ mimeTypes }) => Object.values(mimeTypes)),
     ]);
-    const contacts = [
-      ...groupBy(rows, row => row.lookupKey || `#${row.contactId}`),
-    ];
-    const shortcuts: Shortcut[] = [];
-    while (contacts.length > 0 && !isSuperseded()) {
-      for (const [key, contactRows] of contacts.splice(0, BATCH_SIZE)) {
-        shortcuts.push(...createShortcut(key, contactRows));
-      }
-      await yieldToEventLoop();
-    }
-    return { shortcuts };
+    const shortcuts = await runInSlices(
+      createShortcuts(rows),
+      yieldToEventLoop,
+      isSuperseded,
+    );
+    return { shortcuts: shortcuts ?? [] };
   },
   async findCurrentId({ services }, id) {
     const key = await services.contacts.findLookupKey(

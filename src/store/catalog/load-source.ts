@@ -1,10 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
+import type { Shortcut } from '../../model/shortcut';
+import { runInSlices, type SlicedTask } from '../../search';
 import { getErrorCode } from '../../services/service-error';
 import type { Source, SourceContext } from '../../sources/source';
 import { SOURCES } from '../../sources/source-list';
+import { yieldToEventLoop } from '../../sources/yield-to-event-loop';
 import type { AppThunk } from '../types';
 import {
+  selectDeviceShortcuts,
   selectInstalledApps,
   selectMainActivities,
   selectSourceState,
@@ -42,6 +46,23 @@ function omitUnchanged<Value>(next: Value, current: Value): Value | undefined {
   return isEqual(next, current) ? undefined : next;
 }
 
+/** As `omitUnchanged`. Comparing 50,000 files at once would delay a keystroke. */
+function* omitUnchangedInSlices(
+  next: readonly Shortcut[] | undefined,
+  current: readonly Shortcut[],
+): SlicedTask<readonly Shortcut[] | undefined> {
+  if (next?.length !== current.length) {
+    return next;
+  }
+  for (const [index, shortcut] of next.entries()) {
+    if (!isEqual(shortcut, current[index])) {
+      return next;
+    }
+    yield;
+  }
+  return undefined;
+}
+
 /** Reads `source` now, and supersedes a load of it that is still running. */
 export function loadSource(source: Source): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -60,6 +81,11 @@ export function loadSource(source: Source): AppThunk<Promise<void>> {
         isSuperseded,
       },
     );
+    const changedShortcuts = await runInSlices(
+      omitUnchangedInSlices(shortcuts, selectDeviceShortcuts(getState(), id)),
+      yieldToEventLoop,
+      isSuperseded,
+    );
     if (isSuperseded()) {
       return;
     }
@@ -68,10 +94,7 @@ export function loadSource(source: Source): AppThunk<Promise<void>> {
       loadFinished({
         id,
         status,
-        shortcuts: omitUnchanged(
-          shortcuts,
-          selectSourceState(state, id).shortcuts,
-        ),
+        shortcuts: changedShortcuts,
         apps: omitUnchanged(apps, selectInstalledApps(state)),
         mainActivities: omitUnchanged(
           mainActivities,

@@ -48,6 +48,21 @@ test('a reload with the same content keeps the same array', async () => {
   expect(getSource('contact').shortcuts).toBe(shortcuts);
 });
 
+test('a reload that changes only the last contact is stored', async () => {
+  const listRows = name => [...contactRows, ...createContactRows({ name })];
+  const { phone, getSource } = await startCatalog({
+    contactRows: listRows('Bo'),
+  });
+
+  phone.update({ contactRows: listRows('Cy') });
+  await jest.runAllTimersAsync();
+
+  expect(getSource('contact').shortcuts).toMatchObject([
+    { title: 'Ana' },
+    { title: 'Cy' },
+  ]);
+});
+
 test('a load that ends after the permission was revoked is discarded', async () => {
   const { phone, store, getSource } = await startCatalog();
   jest
