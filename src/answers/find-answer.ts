@@ -13,6 +13,8 @@ import { parseTimerOrAlarm } from './clock';
 import { parseConversion } from './conversion';
 
 const MAX_TEXT_LENGTH = 2000;
+/** The text of every answer has a number or an address. Most queries have neither. */
+const ANSWER_CHARACTER_PATTERN = /[\d.:@]/;
 /** Part of a phone number, which may read as a calculation too, as "415-555" does. */
 const PARTIAL_NUMBER_PATTERN = /^[(+]*[\d ()./-]+$/;
 
@@ -42,7 +44,7 @@ export function findAnswer(
   enabledKinds: Settings['answers'],
   decimalSeparator: DecimalSeparator,
 ): (Answer & { kind: AnswerKind }) | undefined {
-  if (text.length > MAX_TEXT_LENGTH) {
+  if (text.length > MAX_TEXT_LENGTH || !ANSWER_CHARACTER_PATTERN.test(text)) {
     return undefined;
   }
   const cleanedText = cleanText(text);
