@@ -17,6 +17,8 @@ import { TapBarrier } from './TapBarrier';
 
 const SCREEN_MARGIN = 12;
 const MIN_COLUMN_WIDTH = { labelled: 64, compact: 50 };
+/** In row widths, centred on the visible one. */
+const RENDER_WINDOW_SIZE = 2;
 
 interface AppRowProps {
   /** Leaves out the names, where the keyboard leaves little room. */
@@ -75,8 +77,11 @@ export const AppRow = memo(function AppRowContent({
           horizontal
           data={providers}
           keyExtractor={provider => provider.id}
-          initialNumToRender={Math.ceil(columnCount)}
-          windowSize={2}
+          // Fills the window, so that no second batch delays the first keystroke.
+          initialNumToRender={Math.ceil(
+            (columnCount * (RENDER_WINDOW_SIZE + 1)) / 2,
+          )}
+          windowSize={RENDER_WINDOW_SIZE}
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           renderItem={({ item }) => (
