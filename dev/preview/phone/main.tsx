@@ -12,6 +12,9 @@ if (search.has('keyboard')) {
   attachKeyboard(phone);
 }
 
+// Android has its font before an app starts.
+await Promise.all([...document.fonts].map(font => font.load()));
+
 createRoot(document.getElementById('system-ui')!).render(
   <SystemUi phone={phone} />,
 );
