@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { createApp, createContactRows } from '../fakes';
 import {
   launchTopResult,
@@ -55,6 +60,23 @@ test("a contact's buttons leave the row with the contact", async () => {
 test('the cells that no result fills are hidden', async () => {
   await reuseTopRow('z', 'zulip');
   expect(listRowTitles()).toEqual(['Zulip']);
+});
+
+test('a touch removes the hidden cells, so a short list cannot scroll', async () => {
+  await reuseTopRow('z', 'zulip');
+  await fireEvent(screen.getByTestId('enter-target'), 'touchStart');
+  expect(
+    within(screen.getByTestId('result-list')).getAllByTestId('shortcut-title', {
+      includeHiddenElements: true,
+    }),
+  ).toHaveLength(1);
+});
+
+test('a list that was touched shows every result of the next query', async () => {
+  await reuseTopRow('z', 'zulip');
+  await fireEvent(screen.getByTestId('enter-target'), 'touchStart');
+  await typeQuery('z');
+  expect(listRowTitles()).toEqual(expect.arrayContaining(['Zoom', 'Zulip']));
 });
 
 test('a hidden row opens nothing', async () => {

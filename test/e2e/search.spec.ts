@@ -1,3 +1,4 @@
+import { createApp } from '../fakes';
 import {
   expect,
   getRowTitles,
@@ -7,6 +8,11 @@ import {
   pressButton,
   test,
 } from './support';
+
+/** "Zq 10" to "Zq 29": as many as the default result limit. */
+const NUMBERED_APPS = Array.from({ length: 20 }, (_value, index) =>
+  createApp(`Zq ${index + 10}`, `org.example.zq${index + 10}`),
+);
 
 test('"bo" finds Bella Ortiz, and the choice is remembered after a restart', async ({
   page,
@@ -71,6 +77,36 @@ test('the start view returns scrolled to its first item', async ({
   await getSearchField(page).fill('');
   await expect(getRowTitles(page).first()).toBeInViewport();
 });
+
+for (const entry of ['tabs', 'overlay']) {
+  test.describe(`the results in the ${entry}`, () => {
+    async function scrollResults(page) {
+      await page.getByTestId('enter-target').hover();
+      await page.mouse.wheel(0, 2000);
+    }
+
+    test.beforeEach(({ openApp }) =>
+      openApp({
+        parameters: { entry, keyboard: 1 },
+        phone: { apps: NUMBERED_APPS, contactRows: [] },
+      }),
+    );
+
+    test('scroll to the last result', async ({ page }) => {
+      await getSearchField(page).fill('zq');
+      await scrollResults(page);
+      await expect(page.getByText('Zq 29', { exact: true })).toBeInViewport();
+    });
+
+    test('return to the best result on the next letter', async ({ page }) => {
+      await getSearchField(page).fill('zq');
+      await scrollResults(page);
+      await expect(page.getByText('Zq 10')).not.toBeInViewport();
+      await page.keyboard.type(' ');
+      await expect(page.getByText('Zq 10')).toBeInViewport({ ratio: 1 });
+    });
+  });
+}
 
 test('a tap beside the results closes the overlay', async ({
   page,

@@ -1,22 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import React, { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { INVISIBLE_CLASS } from '../../../components/invisible-class';
-import { useValueAfterPaint } from '../../../components/useValueAfterPaint';
+import { RESULT_LIMIT_RANGE } from '../../../model/settings';
+import { type ListGesture, useListGesture } from '../hooks/useListGesture';
 import type { ResultRow } from '../result-row';
 import { ResultCell, ResultRowsContext } from './ResultCell';
 
 /** The whole rows that fit above a keyboard. The rest follow their paint. */
 const URGENT_ROW_COUNT = 5;
-/** Rows outside the viewport are drawn only once the user scrolls, up to this many dp. */
-const SCROLL_DRAW_DISTANCE = 250;
+/** Rows outside the viewport are drawn only once the user scrolls. In dp, this covers them all. */
+const SCROLL_DRAW_DISTANCE = 10_000;
+/** More than any screen shows. The list mounts only the cells in its viewport. */
+const TYPING_CELL_COUNT = RESULT_LIMIT_RANGE.max;
 /** The first layout takes one pass, instead of one for each two rows. */
 const LIST_OVERRIDES = { initialDrawBatchSize: URGENT_ROW_COUNT };
 
@@ -24,8 +20,8 @@ interface CellListProps {
   ref: React.Ref<FlashListRef<number>>;
   cellCount: number;
   isReversed: boolean;
-  isDraggedSinceQuery: boolean;
-  onDragStart: () => void;
+  isScrolled: boolean;
+  onGesture: (gesture: ListGesture) => void;
 }
 
 /** Its items are ranks, so a keystroke changes what the cells show and not the list. */
@@ -33,8 +29,8 @@ const CellList = memo(function CellListContent({
   ref,
   cellCount,
   isReversed,
-  isDraggedSinceQuery,
-  onDragStart,
+  isScrolled,
+  onGesture,
 }: CellListProps): React.JSX.Element {
   return (
     <FlashList
@@ -43,8 +39,16 @@ const CellList = memo(function CellListContent({
       inverted={isReversed}
       keyExtractor={String}
       maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={isDraggedSinceQuery ? SCROLL_DRAW_DISTANCE : 0}
-      onScrollBeginDrag={onDragStart}
+      drawDistance={isScrolled ? SCROLL_DRAW_DISTANCE : 0}
+      // A pooled cell would go on rendering its row on each keystroke.
+      maxItemsInRecyclePool={0}
+      onTouchStart={() => onGesture('touch')}
+      onScroll={({ nativeEvent }) => {
+        // Offset 0 is also reported when a new query resets the list.
+        if (nativeEvent.contentOffset.y > 0) {
+          onGesture('scroll');
+        }
+      }}
       overrideProps={LIST_OVERRIDES}
       keyboardShouldPersistTaps="always"
       showsVerticalScrollIndicator={false}
@@ -68,10 +72,8 @@ export function ResultList({
   isReversed,
 }: ResultListProps): React.JSX.Element {
   const listRef = useRef<FlashListRef<number>>(null);
-  const [isDraggedSinceQuery, setIsDraggedSinceQuery] = useState(false);
-  const handleDragStart = useCallback(() => setIsDraggedSinceQuery(true), []);
+  const { gesture, recordGesture } = useListGesture(query);
   useEffect(() => {
-    setIsDraggedSinceQuery(false);
     if (listRef.current?.getAbsoluteLastScrollOffset()) {
       listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
@@ -81,20 +83,14 @@ export function ResultList({
   const currentRows = rows.map((row, rank) =>
     rank < URGENT_ROW_COUNT ? row : deferredRows[rank],
   );
-  // Mounting a cell costs more than filling it, so the urgent ones stay while they are blank.
-  const deferredCellCount = useValueAfterPaint(
-    Math.max(rows.length, URGENT_ROW_COUNT),
-    0,
-  );
-  const urgentRowCount = Math.min(rows.length, URGENT_ROW_COUNT);
-  // Blank cells must not lengthen a list that the user scrolls.
-  const cellCount = isDraggedSinceQuery
-    ? rows.length
-    : Math.max(deferredCellCount, urgentRowCount);
+  // A changed count makes FlashList render and measure, so typing keeps it constant.
+  // A gesture removes the blank cells, which would let a short list scroll.
+  const cellCount = gesture ? rows.length : TYPING_CELL_COUNT;
   const isEmpty = rows.length === 0;
 
   return (
     <View
+      testID="result-list"
       aria-hidden={isEmpty}
       className={`absolute inset-x-3 inset-y-0 overflow-hidden rounded-card ${isEmpty ? INVISIBLE_CLASS : ''}`}
     >
@@ -103,8 +99,8 @@ export function ResultList({
           ref={listRef}
           cellCount={cellCount}
           isReversed={isReversed}
-          isDraggedSinceQuery={isDraggedSinceQuery}
-          onDragStart={handleDragStart}
+          isScrolled={gesture === 'scroll'}
+          onGesture={recordGesture}
         />
       </ResultRowsContext>
     </View>
