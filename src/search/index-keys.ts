@@ -1,4 +1,4 @@
-import type { FoldedText } from './character-folding';
+import { CharacterType, type FoldedText } from './character-folding';
 import { removeSeparators } from './normalization';
 import { startsWithSeparator } from './query';
 
@@ -75,6 +75,22 @@ export function listSubstringKeys(text: string): number[] {
   return listWindowKeys(KeyKind.substring, text, SUBSTRING_KEY_LENGTH);
 }
 
+/** Keys of any entry that has the punctuation and emoji of `text`, except `ignoredSymbols`. */
+export function listSymbolKeys(
+  { text, types }: FoldedText,
+  ignoredSymbols: string,
+): number[] {
+  const keys: number[] = [];
+  let offset = types.indexOf(CharacterType.separator);
+  while (offset >= 0) {
+    if (!ignoredSymbols.includes(text[offset])) {
+      keys.push(createKey(KeyKind.substring, text[offset], 1));
+    }
+    offset = types.indexOf(CharacterType.separator, offset + 1);
+  }
+  return keys;
+}
+
 /** Keys of any entry that has `digits` in a phone number. */
 export function listPhoneDigitKeys(digits: string): number[] {
   return listWindowKeys(KeyKind.phoneDigits, digits, SUBSTRING_KEY_LENGTH);
@@ -108,10 +124,13 @@ export function listWordPrefixKeys(token: FoldedText): number[] {
       ...listSubstringKeys(compactText || token.text),
     ];
   }
-  const key = createWordPrefixKey(compactText);
+  const keys = [
+    createWordPrefixKey(compactText),
+    ...listSymbolKeys(token, ' '),
+  ];
   return compactText.length > WORD_PREFIX_KEY_LENGTH
-    ? [key, ...listSubstringKeys(compactText)]
-    : [key];
+    ? keys.concat(listSubstringKeys(compactText))
+    : keys;
 }
 
 /**

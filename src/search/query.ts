@@ -6,7 +6,8 @@ import { parsePhoneNumber, type PhoneNumber } from './phone-number';
 export const MAX_QUERY_LENGTH = 256;
 
 /** Separators that people add to or drop from a name. Others, as in "c++", stay literal. */
-const OPTIONAL_SEPARATOR_PATTERN = /[ '_-]/g;
+export const OPTIONAL_SEPARATORS = " '_-";
+const OPTIONAL_SEPARATOR_PATTERN = new RegExp(`[${OPTIONAL_SEPARATORS}]`, 'g');
 /** Leading consonants are typed with the spaces between their words. */
 const HANGUL_INITIALS_PATTERN = /^[\u1100-\u1112 ]+$/;
 
@@ -21,6 +22,7 @@ export interface Query extends FoldedText {
   initials: string;
   /** The whitespace-separated parts, in typed order. Symbols alone are one token. */
   tokens: readonly FoldedText[];
+  hasDigit: boolean;
   phoneNumber: PhoneNumber | undefined;
 }
 
@@ -53,6 +55,7 @@ function createQuery(folded: FoldedText): Query {
         ? compactText
         : '',
     tokens: compactText === '' ? [folded] : splitTokens(folded),
+    hasDigit: types.includes(CharacterType.digit),
     phoneNumber: parsePhoneNumber(text),
   };
 }

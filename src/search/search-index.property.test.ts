@@ -164,6 +164,48 @@ test('search equals the linear reference', async () => {
   );
 });
 
+test('titles that differ only in their digits rank as in the linear reference', async () => {
+  const numberedItemsArbitrary = fc
+    .record({
+      templates: fc.array(fc.stringMatching(/^[abAB# .]{3,10}$/), {
+        minLength: 1,
+        maxLength: 3,
+      }),
+      variants: fc.array(
+        fc.record({
+          digit: fc.stringMatching(/^[12]$/),
+          keywords: fc.array(fc.stringMatching(/^[ab]{1,4}$/), {
+            maxLength: 1,
+          }),
+        }),
+        { minLength: 6 },
+      ),
+    })
+    .map(({ templates, variants }) =>
+      variants.map(({ digit, keywords }, index) => ({
+        id: String(index),
+        title: templates[index % templates.length].replaceAll('#', digit),
+        keywords,
+      })),
+    );
+  await fc.assert(
+    fc.asyncProperty(
+      numberedItemsArbitrary,
+      fc.array(fc.stringMatching(/^[ab12 .]{1,6}$/), { minLength: 10 }),
+      async (items, queries) => {
+        const index = await createIndex({ app: items });
+        const context = createContext({ sources: ['app'] });
+        for (const query of queries) {
+          expect(index.search(query, context)).toEqual(
+            searchLinearly({ app: items }, query, context),
+          );
+        }
+      },
+    ),
+    { ...RUN_OPTIONS, numRuns: 300 },
+  );
+});
+
 test('filter equals the literal matches of the linear reference', async () => {
   const context = createContext({
     now: 0,

@@ -6,6 +6,7 @@ import {
 } from './entry';
 import { buildPostingLists, type PostingLists } from './posting-lists';
 import { sortInSlices, type SlicedTask } from './sliced-task';
+import { createTemplateIdGenerator } from './title-templates';
 import type { SearchItem } from './types';
 
 export interface SourceIndex<Item extends SearchItem> {
@@ -17,6 +18,8 @@ export interface SourceIndex<Item extends SearchItem> {
   characterMasks: Int32Array;
   /** Each entry's initials, by entry index. */
   initialsMasks: Int32Array;
+  /** By entry index. Titles that differ only in their digits have the same id. */
+  templateIds: Uint32Array;
   postingLists: PostingLists;
 }
 
@@ -45,6 +48,8 @@ export function* buildSourceIndex<Item extends SearchItem>(
   const entries: Entry<Item>[] = [];
   const characterMasks = new Int32Array(sortedItems.length);
   const initialsMasks = new Int32Array(sortedItems.length);
+  const templateIds = new Uint32Array(sortedItems.length);
+  const generateTemplateId = createTemplateIdGenerator();
   for (const item of sortedItems) {
     const entry = createEntry(item);
     const entryIndex = entries.length;
@@ -52,6 +57,7 @@ export function* buildSourceIndex<Item extends SearchItem>(
     entryIndexesById.set(item.id, entryIndex);
     characterMasks[entryIndex] = createEntryCharacterMask(entry);
     initialsMasks[entryIndex] = createEntryInitialsMask(entry);
+    templateIds[entryIndex] = generateTemplateId(item);
     yield;
   }
   return {
@@ -59,6 +65,7 @@ export function* buildSourceIndex<Item extends SearchItem>(
     entryIndexesById,
     characterMasks,
     initialsMasks,
+    templateIds,
     postingLists: yield* buildPostingLists(entries),
   };
 }

@@ -17,6 +17,7 @@ import type { PostingList } from './posting-lists';
 import { getPostingList } from './posting-selection';
 import { isExpired, type ScopedSource } from './ranking-scope';
 import { getPostings, type Search } from './search';
+import { NO_TEMPLATE } from './title-templates';
 import type { SearchItem } from './types';
 
 /** One pass over a source, whose matches all have the same score and tie rank. */
@@ -59,9 +60,9 @@ function runScan<Item extends SearchItem>(
 ): Candidate<Item>[] {
   const { source, matcher, precedingMatchers, isAtStart } = scan;
   const { characterMask } = search;
-  const { firstLetter } = search.query;
+  const { firstLetter, hasDigit } = search.query;
   const { now } = search.context;
-  const { entries, characterMasks, initialsMasks, boostedOrHidden } = source;
+  const { entries, characterMasks, initialsMasks, templateIds } = source;
   const { kind, matchEntry } = matcher;
   const initialsMask =
     matcher.initialsMask | (isAtStart ? createCharacterMask(firstLetter) : 0);
@@ -71,6 +72,7 @@ function runScan<Item extends SearchItem>(
   const postings = selectScanPostings(search, scan);
   const { length } = postings;
   const candidates: Candidate<Item>[] = [];
+  const rejectedTemplateIds = new Set<number>();
   for (let index = 0; index < length; index++) {
     const entryIndex = postings[index];
     const missingMask = characterMask & ~characterMasks[entryIndex];
@@ -78,6 +80,10 @@ function runScan<Item extends SearchItem>(
       (isTypo ? missingMask & (missingMask - 1) : missingMask) ||
       initialsMask & ~initialsMasks[entryIndex]
     ) {
+      continue;
+    }
+    const templateId = hasDigit ? NO_TEMPLATE : templateIds[entryIndex];
+    if (templateId !== NO_TEMPLATE && rejectedTemplateIds.has(templateId)) {
       continue;
     }
     const entry = entries[entryIndex];
@@ -89,11 +95,14 @@ function runScan<Item extends SearchItem>(
     }
     const match = matchEntry(entry);
     if (
-      match !== undefined &&
-      (!isAtStart || isMatchAtStart(entry, match, firstLetter)) &&
-      !boostedOrHidden.has(entryIndex) &&
-      !isExpired(entry.item, now) &&
-      !isMatchedByAny(precedingMatchers, entry)
+      match === undefined ||
+      (isAtStart && !isMatchAtStart(entry, match, firstLetter)) ||
+      isMatchedByAny(precedingMatchers, entry)
+    ) {
+      rejectedTemplateIds.add(templateId);
+    } else if (
+      !source.boostedOrHidden.has(entryIndex) &&
+      !isExpired(entry.item, now)
     ) {
       matchedEntries.add(entry);
       candidates.push({ entry, kind, match, score, tieRank });

@@ -1,7 +1,7 @@
 import { toTextRange, type Field } from '../field';
 import { findFlagOffset, startsWithRegionalIndicator } from '../flags';
-import { listSubstringKeys } from '../index-keys';
-import type { Query } from '../query';
+import { listSubstringKeys, listSymbolKeys } from '../index-keys';
+import { OPTIONAL_SEPARATORS, type Query } from '../query';
 import type { TextRange } from '../types';
 import { matchFields, type FieldMatcher, type Matcher } from './matcher';
 
@@ -37,7 +37,12 @@ export function createSubstringMatcher(query: Query): Matcher {
   const matchField: FieldMatcher = field => findRanges(field, query);
   return {
     kind: 'substring',
-    condition: { keys: listSubstringKeys(compactText || text) },
+    condition: {
+      keys: [
+        ...listSubstringKeys(compactText || text),
+        ...listSymbolKeys(query, OPTIONAL_SEPARATORS),
+      ],
+    },
     titlePrefix: compactText,
     initialsMask: 0,
     matchEntry: entry => matchFields(entry, matchField),
