@@ -10,7 +10,7 @@ import {
   MATCH_WEIGHTS,
   type Matcher,
 } from './matchers/matcher';
-import { startsWithSeparator } from './query';
+import { startsWithSeparator, type Query } from './query';
 import {
   isExpired,
   type BoostedEntry,
@@ -23,28 +23,58 @@ import type { SearchItem } from './types';
 /** Running a matcher on an entry costs about as much as reading this many postings. */
 const POSTINGS_PER_MATCH_ATTEMPT = 12;
 
-/** The boosted entries that have the query's characters and could reach `minScore`. */
-function listContenders<Item extends SearchItem>(
+/**
+ * Without the query's first letter among its initials and learned queries, an entry is
+ * unrelated: it has neither a related launch nor a match better than a substring.
+ */
+function createRelatedMask(query: Query): number {
+  return startsWithSeparator(query)
+    ? 0
+    : createCharacterMask(query.firstLetter);
+}
+
+/** The related boosted entries that have the query's characters. */
+function listRelatedContenders<Item extends SearchItem>(
+  { query, characterMask }: Search<Item>,
+  boostedEntries: readonly BoostedEntry<Item>[],
+): BoostedEntry<Item>[] {
+  const relatedMask = createRelatedMask(query);
+  const contenders: BoostedEntry<Item>[] = [];
+  const { length } = boostedEntries;
+  for (let index = 0; index < length; index++) {
+    const boosted = boostedEntries[index];
+    if (
+      !(relatedMask & ~boosted.relatedMask) &&
+      !(characterMask & ~boosted.characterMask)
+    ) {
+      contenders.push(boosted);
+    }
+  }
+  return contenders;
+}
+
+/** The boosted entries that could reach `minScore` with a typo, or though they are unrelated. */
+function listRemainingContenders<Item extends SearchItem>(
   { query, characterMask }: Search<Item>,
   boostedEntries: readonly BoostedEntry<Item>[],
   minScore: number,
 ): BoostedEntry<Item>[] {
-  // Without this letter among its initials and learned queries, an entry has neither a
-  // related launch nor a match better than a substring.
-  const firstLetterMask = startsWithSeparator(query)
-    ? 0
-    : createCharacterMask(query.firstLetter);
+  const relatedMask = createRelatedMask(query);
   const minUnrelatedBonus = minScore - MATCH_WEIGHTS.substring;
   const allowsTypos = minScore < 0;
   const contenders: BoostedEntry<Item>[] = [];
   const { length } = boostedEntries;
   for (let index = 0; index < length; index++) {
     const boosted = boostedEntries[index];
+    // The entries are sorted by this bonus.
+    if (boosted.maxUnrelatedBonus < minUnrelatedBonus) {
+      break;
+    }
     const missingMask = characterMask & ~boosted.characterMask;
     if (
-      !(allowsTypos ? missingMask & (missingMask - 1) : missingMask) &&
-      (!(firstLetterMask & ~boosted.relatedMask) ||
-        boosted.maxUnrelatedBonus >= minUnrelatedBonus)
+      allowsTypos
+        ? !(missingMask & (missingMask - 1))
+        : !missingMask && relatedMask & ~boosted.relatedMask
     ) {
       contenders.push(boosted);
     }
@@ -75,23 +105,29 @@ function narrowContenders<Item extends SearchItem>(
   return narrowed;
 }
 
-/**
- * The matches among items with usage or a pin that score at least `minScore`, unsorted.
- * Their scores depend on the query, so each contender is scored.
- */
-export function findBoostedCandidates<Item extends SearchItem>(
+/** One pass over the boosted entries. */
+interface Pass<Item extends SearchItem> {
+  listContenders: (source: ScopedSource<Item>) => BoostedEntry<Item>[];
+  /** Skips entries that lack these bits in their `relatedMask`. */
+  relatedMask: number;
+  allowsTypos: boolean;
+  minScore: number;
+}
+
+/** Returns the matches that are not in `matchedEntries`, unsorted, and adds them to it. */
+function runPass<Item extends SearchItem>(
   search: Search<Item>,
-  minScore: number,
+  { listContenders, relatedMask, allowsTypos, minScore }: Pass<Item>,
+  matchedEntries: Set<BoostedEntry<Item>>,
 ): Candidate<Item>[] {
   const { query, context } = search;
   const calculateScore = createScorer(context.mode, query, context.now);
   const matchers = search.tiers
     .flat()
-    .filter(({ kind }) => kind !== 'typo' || minScore < 0);
+    .filter(({ kind }) => kind !== 'typo' || allowsTypos);
   const candidates: Candidate<Item>[] = [];
-  const matchedEntries = new Set<BoostedEntry<Item>>();
   for (const source of search.scope.sources) {
-    const contenders = listContenders(search, source.boostedEntries, minScore);
+    const contenders = listContenders(source);
     for (const matcher of contenders.length > 0 ? matchers : []) {
       const { kind, initialsMask, matchEntry } = matcher;
       const narrowed = narrowContenders(search, source, matcher, contenders);
@@ -99,6 +135,7 @@ export function findBoostedCandidates<Item extends SearchItem>(
         const boosted = narrowed[index];
         if (
           initialsMask & ~boosted.initialsMask ||
+          relatedMask & ~boosted.relatedMask ||
           matchedEntries.has(boosted)
         ) {
           continue;
@@ -122,4 +159,41 @@ export function findBoostedCandidates<Item extends SearchItem>(
     }
   }
   return candidates;
+}
+
+/** The literal matches among related items with usage or a pin, unsorted. */
+export function findRelatedCandidates<Item extends SearchItem>(
+  search: Search<Item>,
+  matchedEntries: Set<BoostedEntry<Item>>,
+): Candidate<Item>[] {
+  return runPass(
+    search,
+    {
+      listContenders: source =>
+        listRelatedContenders(search, source.boostedEntries),
+      relatedMask: createRelatedMask(search.query),
+      allowsTypos: false,
+      minScore: -Infinity,
+    },
+    matchedEntries,
+  );
+}
+
+/** The other matches among items with usage or a pin that score at least `minScore`, unsorted. */
+export function findRemainingCandidates<Item extends SearchItem>(
+  search: Search<Item>,
+  minScore: number,
+  matchedEntries: Set<BoostedEntry<Item>>,
+): Candidate<Item>[] {
+  return runPass(
+    search,
+    {
+      listContenders: source =>
+        listRemainingContenders(search, source.boostedEntries, minScore),
+      relatedMask: 0,
+      allowsTypos: minScore < 0,
+      minScore,
+    },
+    matchedEntries,
+  );
 }

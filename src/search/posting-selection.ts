@@ -22,11 +22,11 @@ export function getPostingList(
   return entryIndexes.subarray(offsets[bucket], offsets[bucket + 1]);
 }
 
-/** The two shortest lists of `keys`, or the only one. */
-function selectShortestLists(
+/** Narrows the two shortest lists of `keys`. */
+function selectByKeys(
   postingLists: PostingLists,
   keys: readonly number[],
-): PostingList[] {
+): PostingList {
   const { offsets } = postingLists;
   const bucketCount = offsets.length - 1;
   let shortestKey = 0;
@@ -38,7 +38,7 @@ function selectShortestLists(
     const bucket = key % bucketCount;
     const length = offsets[bucket + 1] - offsets[bucket];
     if (length === 0) {
-      return [NO_POSTINGS];
+      return NO_POSTINGS;
     }
     if (length < shortestLength) {
       nextKey = shortestKey;
@@ -52,15 +52,19 @@ function selectShortestLists(
   }
   const shortest = getPostingList(postingLists, shortestKey);
   return nextLength === Infinity
-    ? [shortest]
-    : [shortest, getPostingList(postingLists, nextKey)];
+    ? shortest
+    : narrowLists(shortest, getPostingList(postingLists, nextKey));
+}
+
+function sumLengths(lists: readonly PostingList[]): number {
+  return lists.reduce((sum, list) => sum + list.length, 0);
 }
 
 function uniteLists(lists: readonly PostingList[]): PostingList {
   if (lists.length <= 1) {
     return lists[0] ?? NO_POSTINGS;
   }
-  const totalLength = lists.reduce((sum, list) => sum + list.length, 0);
+  const totalLength = sumLengths(lists);
   const union = new Uint32Array(totalLength);
   let offset = 0;
   for (const list of lists) {
@@ -80,23 +84,31 @@ function uniteLists(lists: readonly PostingList[]): PostingList {
   return union.subarray(0, length);
 }
 
-/** Intersects the two shortest lists where that is cheap, and otherwise takes the shortest. */
-function narrowLists(lists: PostingList[]): PostingList {
-  const [shortest, next] = lists.sort((a, b) => a.length - b.length);
+/** Intersects two lists where that is cheap, and otherwise takes the shorter. */
+function narrowLists(first: PostingList, second: PostingList): PostingList {
+  const [shorter, longer] =
+    first.length < second.length ? [first, second] : [second, first];
   const maxLength = Math.min(
-    shortest.length * MAX_INTERSECTED_LENGTH_RATIO,
+    shorter.length * MAX_INTERSECTED_LENGTH_RATIO,
     MAX_INTERSECTED_LENGTH,
   );
-  if (next.length > maxLength) {
-    return shortest;
+  if (longer.length > maxLength) {
+    return shorter;
   }
-  let nextIndex = 0;
-  return shortest.filter(entryIndex => {
-    while (next[nextIndex] < entryIndex) {
-      nextIndex++;
+  const { length } = shorter;
+  const intersection = new Uint32Array(length);
+  let count = 0;
+  let longerIndex = 0;
+  for (let index = 0; index < length; index++) {
+    const entryIndex = shorter[index];
+    while (longer[longerIndex] < entryIndex) {
+      longerIndex++;
     }
-    return next[nextIndex] === entryIndex;
-  });
+    if (longer[longerIndex] === entryIndex) {
+      intersection[count++] = entryIndex;
+    }
+  }
+  return intersection.subarray(0, count);
 }
 
 /** Returns every entry that meets `condition`, and some that do not. */
@@ -104,15 +116,22 @@ export function selectPostings(
   postingLists: PostingLists,
   { keys, alternativeKeys }: KeyCondition,
 ): PostingList {
-  const lists = keys.length > 0 ? selectShortestLists(postingLists, keys) : [];
-  if (alternativeKeys !== undefined && lists[0]?.length !== 0) {
-    lists.push(
-      uniteLists(
-        alternativeKeys
-          .map(key => getPostingList(postingLists, key))
-          .filter(list => list.length > 0),
-      ),
-    );
+  if (alternativeKeys === undefined) {
+    return selectByKeys(postingLists, keys);
   }
-  return lists.length === 1 ? lists[0] : narrowLists(lists);
+  const postings =
+    keys.length > 0 ? selectByKeys(postingLists, keys) : undefined;
+  if (postings?.length === 0) {
+    return postings;
+  }
+  const lists = alternativeKeys
+    .map(key => getPostingList(postingLists, key))
+    .filter(list => list.length > 0);
+  if (postings === undefined) {
+    return uniteLists(lists);
+  }
+  const unionLength = sumLengths(lists);
+  return unionLength > postings.length * MAX_INTERSECTED_LENGTH_RATIO
+    ? postings
+    : narrowLists(postings, uniteLists(lists));
 }

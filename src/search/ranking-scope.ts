@@ -20,7 +20,7 @@ export interface ScopedSource<
 > extends SourceIndex<Item> {
   /** 0 for the source with the highest priority. */
   rank: number;
-  /** Without hidden items. */
+  /** Without hidden items, in descending order of `maxUnrelatedBonus`. */
   boostedEntries: BoostedEntry<Item>[];
   /** By entry index. Holds undefined for a hidden item, so that one lookup excludes both from a scan. */
   boostedOrHidden: ReadonlyMap<number, BoostedEntry<Item> | undefined>;
@@ -102,6 +102,7 @@ function createScopedSource<Item extends SearchItem>(
   context.usage.records.forEach(record => addBoostedEntry(record.id, record));
   context.systemUsage.forEach((_, id) => addBoostedEntry(id));
   context.pinnedIds.forEach(id => addBoostedEntry(id));
+  boostedEntries.sort((a, b) => b.maxUnrelatedBonus - a.maxUnrelatedBonus);
   return { ...sourceIndex, rank, boostedEntries, boostedOrHidden };
 }
 

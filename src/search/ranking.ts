@@ -1,11 +1,14 @@
-import { findBoostedCandidates } from './boosted-ranking';
+import {
+  findRelatedCandidates,
+  findRemainingCandidates,
+} from './boosted-ranking';
 import {
   mergeCandidates,
   selectBestCandidates,
   type Candidate,
 } from './candidate';
 import type { Query } from './query';
-import type { RankingScope } from './ranking-scope';
+import type { BoostedEntry, RankingScope } from './ranking-scope';
 import { createSearch } from './search';
 import type { RankingContext, SearchItem } from './types';
 import { findUnboostedCandidates } from './unboosted-ranking';
@@ -18,11 +21,20 @@ export function rankCandidates<Item extends SearchItem>(
 ): Candidate<Item>[] {
   const { limit } = context;
   const search = createSearch(query, scope, context);
-  const unboosted = findUnboostedCandidates(search);
-  const minScore = unboosted[limit - 1]?.score ?? -Infinity;
-  const boosted = selectBestCandidates(
-    findBoostedCandidates(search, minScore),
+  const matchedEntries = new Set<BoostedEntry<Item>>();
+  const related = selectBestCandidates(
+    findRelatedCandidates(search, matchedEntries),
     limit,
   );
-  return mergeCandidates(boosted, unboosted, limit);
+  const leaders = mergeCandidates(
+    related,
+    findUnboostedCandidates(search, related),
+    limit,
+  );
+  const minScore = leaders[limit - 1]?.score ?? -Infinity;
+  const remaining = selectBestCandidates(
+    findRemainingCandidates(search, minScore, matchedEntries),
+    limit,
+  );
+  return mergeCandidates(leaders, remaining, limit);
 }

@@ -12,6 +12,7 @@ import {
   isMatchAtStart,
   MATCH_WEIGHTS,
   type Matcher,
+  type MatchKind,
 } from './matchers/matcher';
 import type { PostingList } from './posting-lists';
 import { getPostingList } from './posting-selection';
@@ -27,6 +28,10 @@ interface Scan<Item extends SearchItem> {
   /** The tier's preceding matchers, whose scans may have stopped before an entry of theirs. */
   precedingMatchers: readonly Matcher[];
   isAtStart: boolean;
+}
+
+function getUnboostedScore(kind: MatchKind): number {
+  return applyTypoPenalty(kind, MATCH_WEIGHTS[kind]);
 }
 
 function selectScanPostings<Item extends SearchItem>(
@@ -66,7 +71,7 @@ function runScan<Item extends SearchItem>(
   const { kind, matchEntry } = matcher;
   const initialsMask =
     matcher.initialsMask | (isAtStart ? createCharacterMask(firstLetter) : 0);
-  const score = applyTypoPenalty(kind, MATCH_WEIGHTS[kind]);
+  const score = getUnboostedScore(kind);
   const tieRank = calculateTieRank(kind, source.rank, isAtStart);
   const isTypo = kind === 'typo';
   const postings = selectScanPostings(search, scan);
@@ -155,16 +160,23 @@ function scanTier<Item extends SearchItem>(
 
 /**
  * The best matches among items without usage or a pin, best first. They score their match
- * weight, so visiting them in the order of the tie-breakers can stop at the limit.
+ * weight, so visiting them in the order of the tie-breakers can stop at the limit. The
+ * sorted `boosted` candidates that score more count towards it.
  */
 export function findUnboostedCandidates<Item extends SearchItem>(
   search: Search<Item>,
+  boosted: readonly Candidate<Item>[],
 ): Candidate<Item>[] {
   const candidates: Candidate<Item>[] = [];
   const matchedEntries = new Set<Entry<Item>>();
-  for (const tier of search.tiers) {
+  let betterCount = 0;
+  for (const tier of search.tiers.filter(({ length }) => length > 0)) {
+    const score = getUnboostedScore(tier[0].kind);
+    while (betterCount < boosted.length && boosted[betterCount].score > score) {
+      betterCount++;
+    }
     for (const source of search.scope.sources) {
-      const limit = search.context.limit - candidates.length;
+      const limit = search.context.limit - betterCount - candidates.length;
       if (limit <= 0) {
         return candidates;
       }
