@@ -1,5 +1,5 @@
 import { CharacterType } from './character-folding';
-import type { Entry } from './entry';
+import { joinEntryInitials, listFields, type Entry } from './entry';
 import { isLongField, toCompactOffset, type Field } from './field';
 import {
   createTitlePrefixKey,
@@ -142,15 +142,11 @@ function addFieldKeys(keys: number[], field: Field): void {
 /** All keys of `entry`, possibly with duplicates. */
 export function listEntryKeys(entry: Entry): number[] {
   const keys: number[] = [];
-  entry.fields.forEach(field => addFieldKeys(keys, field));
+  listFields(entry).forEach(field => addFieldKeys(keys, field));
   entry.phoneNumbers.forEach(({ digits }) =>
     keys.push(...listPhoneDigitKeys(digits)),
   );
   // Query words can match across fields.
-  keys.push(
-    ...listRepeatedInitialKeys(
-      entry.fields.map(field => field.initials).join(''),
-    ),
-  );
+  keys.push(...listRepeatedInitialKeys(joinEntryInitials(entry)));
   return keys;
 }

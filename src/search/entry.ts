@@ -8,13 +8,15 @@ import {
 } from './phone-number';
 import type { SearchItem } from './types';
 
+const NO_FIELDS: readonly Field[] = [];
 const NO_PHONE_NUMBERS: readonly PhoneNumber[] = [];
 
 /** An item, prepared for matching. */
 export interface Entry<Item extends SearchItem = SearchItem> {
   item: Item;
-  /** The title first. */
-  fields: readonly Field[];
+  titleField: Field;
+  /** The title with digraphs, and the keywords. Most entries share one empty array. */
+  otherFields: readonly Field[];
   /** The title and keywords as one text, so that query words can match across them. */
   combinedField: Field | undefined;
   phoneNumbers: readonly PhoneNumber[];
@@ -25,13 +27,14 @@ export interface Entry<Item extends SearchItem = SearchItem> {
 export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
   const { title, keywords } = item;
   const titleField = createField(title, 'title');
-  const fields = [titleField].concat(
+  const otherFields = NO_FIELDS.concat(
     hasUmlaut(title) ? [createField(title, 'digraphTitle')] : [],
     keywords.map(keyword => createField(keyword, 'keyword')),
   );
   return {
     item,
-    fields,
+    titleField,
+    otherFields: otherFields.length > 0 ? otherFields : NO_FIELDS,
     combinedField:
       keywords.length > 0
         ? createField([title, ...keywords].join(' '), 'title')
@@ -41,17 +44,21 @@ export function createEntry<Item extends SearchItem>(item: Item): Entry<Item> {
   };
 }
 
-export function createEntryCharacterMask({
-  fields,
-  phoneNumbers,
-}: Entry): number {
-  const texts = fields.map(field => field.compactText);
-  const digits = phoneNumbers.map(phoneNumber => phoneNumber.digits);
+/** The title first. */
+export function listFields({ titleField, otherFields }: Entry): Field[] {
+  return [titleField, ...otherFields];
+}
+
+export function createEntryCharacterMask(entry: Entry): number {
+  const texts = listFields(entry).map(field => field.compactText);
+  const digits = entry.phoneNumbers.map(phoneNumber => phoneNumber.digits);
   return createCharacterMask(texts.concat(digits).join(''));
 }
 
-export function createEntryInitialsMask({ fields }: Entry): number {
-  return createCharacterMask(fields.map(field => field.initials).join(''));
+export function joinEntryInitials(entry: Entry): string {
+  return listFields(entry)
+    .map(field => field.initials)
+    .join('');
 }
 
 /** A number in the title counts too, as for a contact without a name. */

@@ -27,7 +27,7 @@ function flagMatches(
       // `includes` accepts most matches of a common query for less than a matcher costs.
       if (
         flags[entryIndex] === 0 &&
-        ((isSubstringSufficient && entry.fields[0].text.includes(text)) ||
+        ((isSubstringSufficient && entry.titleField.text.includes(text)) ||
           matcher.matchEntry(entry))
       ) {
         flags[entryIndex] = 1;

@@ -46,7 +46,7 @@ export function createHighlights(
   }
   const titleRanges =
     field === entry.combinedField
-      ? ranges.filter(range => range.end <= entry.fields[0].text.length)
+      ? ranges.filter(range => range.end <= entry.titleField.text.length)
       : ranges;
   if (field.hasIdentityOffsets) {
     return mergeRanges(titleRanges);

@@ -4,7 +4,7 @@ import type { SlicedTask } from './sliced-task';
 
 /** The bucket count is even, so that odd and even keys never share a bucket. */
 const BUCKETS_PER_ENTRY = 48;
-const MAX_BUCKET_COUNT = 499_978;
+const MAX_BUCKET_COUNT = 999_958;
 const BUCKETS_PER_STEP = 4096;
 const MAX_UINT16_ENTRY_COUNT = 2 ** 16;
 const POOL_BUFFER_LENGTH = 16_384;

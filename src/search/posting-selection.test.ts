@@ -27,6 +27,8 @@ async function countCandidates(text, kind) {
 
 test.each([
   ['a phone number', '555 2024', 'phoneNumber'],
+  ['a leading symbol that they lack', '+2', 'substring'],
+  ['a trailing symbol that they lack', '20*', 'prefix'],
   ['a repeated initial', 'i i', 'prefix'],
   ['a typo beside a word with its initial', 'img img', 'typo'],
 ])('similar titles are not candidates for %s', async (_, text, kind) => {

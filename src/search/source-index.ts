@@ -1,7 +1,8 @@
+import { createCharacterMask } from './character-mask';
 import {
   createEntry,
   createEntryCharacterMask,
-  createEntryInitialsMask,
+  joinEntryInitials,
   type Entry,
 } from './entry';
 import { buildPostingLists, type PostingLists } from './posting-lists';
@@ -56,7 +57,7 @@ export function* buildSourceIndex<Item extends SearchItem>(
     entries.push(entry);
     entryIndexesById.set(item.id, entryIndex);
     characterMasks[entryIndex] = createEntryCharacterMask(entry);
-    initialsMasks[entryIndex] = createEntryInitialsMask(entry);
+    initialsMasks[entryIndex] = createCharacterMask(joinEntryInitials(entry));
     templateIds[entryIndex] = generateTemplateId(item);
     yield;
   }

@@ -39,11 +39,15 @@ export type FieldMatcher = (field: Field) => TextRange[] | undefined;
 
 /** Returns the match in the entry's first matching field. */
 export function matchFields(
-  { fields }: Entry,
+  { titleField, otherFields }: Entry,
   matchField: FieldMatcher,
 ): Match | undefined {
-  for (let index = 0; index < fields.length; index++) {
-    const field = fields[index];
+  const titleRanges = matchField(titleField);
+  if (titleRanges !== undefined) {
+    return { field: titleField, ranges: titleRanges };
+  }
+  for (let index = 0; index < otherFields.length; index++) {
+    const field = otherFields[index];
     const ranges = matchField(field);
     if (ranges !== undefined) {
       return { field, ranges };
