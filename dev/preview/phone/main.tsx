@@ -1,6 +1,7 @@
 import '@fontsource-variable/roboto';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
+import { correctInvertedListMeasurements } from './inverted-lists';
 import { attachKeyboard } from './Keyboard';
 import './phone.css';
 import { createPreviewPhone } from './preview-phone';
@@ -12,6 +13,7 @@ if (search.has('keyboard')) {
   attachKeyboard(phone);
 }
 
+correctInvertedListMeasurements();
 // Android has its font before an app starts.
 await Promise.all([...document.fonts].map(font => font.load()));
 

@@ -9,8 +9,8 @@ import { ResultCell, ResultRowsContext } from './ResultCell';
 
 /** The whole rows that fit above a keyboard. The rest follow their paint. */
 const URGENT_ROW_COUNT = 5;
-/** Rows outside the viewport are drawn only once the user scrolls. In dp, this covers them all. */
-const SCROLL_DRAW_DISTANCE = 10_000;
+/** Rows outside the viewport are drawn only once the user scrolls, up to this many dp. */
+const SCROLL_DRAW_DISTANCE = 250;
 /** More than any screen shows. The list mounts only the cells in its viewport. */
 const TYPING_CELL_COUNT = RESULT_LIMIT_RANGE.max;
 /** The first layout takes one pass, instead of one for each two rows. */
