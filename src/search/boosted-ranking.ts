@@ -2,6 +2,7 @@
 import {
   applyTypoPenalty,
   calculateTieRank,
+  canTypoReach,
   type Candidate,
 } from './candidate';
 import { createCharacterMask } from './character-mask';
@@ -61,7 +62,7 @@ function listRemainingContenders<Item extends SearchItem>(
 ): BoostedEntry<Item>[] {
   const relatedMask = createRelatedMask(query);
   const minUnrelatedBonus = minScore - MATCH_WEIGHTS.substring;
-  const allowsTypos = minScore < 0;
+  const allowsTypos = canTypoReach(minScore);
   const contenders: BoostedEntry<Item>[] = [];
   const { length } = boostedEntries;
   for (let index = 0; index < length; index++) {
@@ -191,7 +192,7 @@ export function findRemainingCandidates<Item extends SearchItem>(
       listContenders: source =>
         listRemainingContenders(search, source.boostedEntries, minScore),
       relatedMask: 0,
-      allowsTypos: minScore < 0,
+      allowsTypos: canTypoReach(minScore),
       minScore,
     },
     matchedEntries,

@@ -3,7 +3,7 @@ import type { Match, MatchKind } from './matchers/matcher';
 import { compareItems } from './source-index';
 import type { SearchItem } from './types';
 
-/** Larger than any score, so that a typo follows every literal match. */
+/** Larger than any score, so that a typo scores below 0 and follows every literal match. */
 const TYPO_PENALTY = 1000;
 
 /** A matched entry with everything that decides its rank. */
@@ -18,6 +18,10 @@ export interface Candidate<Item extends SearchItem> {
 
 export function applyTypoPenalty(kind: MatchKind, score: number): number {
   return kind === 'typo' ? score - TYPO_PENALTY : score;
+}
+
+export function canTypoReach(minScore: number): boolean {
+  return minScore < 0;
 }
 
 /** Packs the tie-breakers into decimal digits, the most significant first. Lower wins. */

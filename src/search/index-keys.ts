@@ -75,7 +75,10 @@ export function listSubstringKeys(text: string): number[] {
   return listWindowKeys(KeyKind.substring, text, SUBSTRING_KEY_LENGTH);
 }
 
-/** Keys of any entry that has the punctuation and emoji of `text`, except `ignoredSymbols`. */
+/**
+ * Keys of any entry that has the punctuation and emoji of `text`. `ignoredSymbols` must hold
+ * the space, which has no key, and each symbol that a match may lack.
+ */
 export function listSymbolKeys(
   { text, types }: FoldedText,
   ignoredSymbols: string,

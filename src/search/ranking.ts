@@ -13,7 +13,10 @@ import { createSearch } from './search';
 import type { RankingContext, SearchItem } from './types';
 import { findUnboostedCandidates } from './unboosted-ranking';
 
-/** The best `context.limit` matches, best first. */
+/**
+ * The best `context.limit` matches, best first. Each pass shortens the next: related boosted
+ * matches leave fewer results to scan for, and the last result so far sets the minimum score.
+ */
 export function rankCandidates<Item extends SearchItem>(
   query: Query,
   scope: RankingScope<Item>,
@@ -26,15 +29,15 @@ export function rankCandidates<Item extends SearchItem>(
     findRelatedCandidates(search, matchedEntries),
     limit,
   );
-  const leaders = mergeCandidates(
+  const topCandidates = mergeCandidates(
     related,
     findUnboostedCandidates(search, related),
     limit,
   );
-  const minScore = leaders[limit - 1]?.score ?? -Infinity;
+  const minScore = topCandidates[limit - 1]?.score ?? -Infinity;
   const remaining = selectBestCandidates(
     findRemainingCandidates(search, minScore, matchedEntries),
     limit,
   );
-  return mergeCandidates(leaders, remaining, limit);
+  return mergeCandidates(topCandidates, remaining, limit);
 }
