@@ -6,6 +6,7 @@ import {
 } from '../../../test/fakes';
 import { ServiceError } from '../../services/service-error';
 import { contactSource } from '../../sources/contact-source';
+import { fileSource } from '../../sources/file-source';
 import { loadRuntime } from '../runtime';
 import { selectSourceState, selectSystemUsage } from './catalog-selectors';
 import { loadSource } from './load-source';
@@ -13,7 +14,14 @@ import { watchCatalog } from './watch-catalog';
 
 const contactRows = createContactRows({ name: 'Ana' });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+function waitForMicrotasks() {
+  return jest.requireActual('node:timers/promises').setImmediate();
+}
 
 async function startCatalog(phoneState = {}) {
   const phone = createFakePhone({ contactRows, ...phoneState });
@@ -61,6 +69,30 @@ test('a reload that changes only the last contact is stored', async () => {
     { title: 'Ana' },
     { title: 'Cy' },
   ]);
+});
+
+test('a load that is superseded while it is compared is discarded', async () => {
+  const createFiles = lastName =>
+    ['a.pdf', lastName].map(name => createFile(name));
+  const { phone, store, getSource } = await startCatalog({
+    files: createFiles('b.pdf'),
+  });
+  // Each step of a sliced task now ends its slice.
+  let now = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (now += 20));
+  phone.update({ files: createFiles('c.pdf') });
+  void store.dispatch(loadSource(fileSource));
+  await waitForMicrotasks();
+  expect(getSource('file').loadId).not.toBeNull();
+
+  phone.update({ permissions: { files: 'denied' } });
+  void store.dispatch(loadSource(fileSource));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getSource('file')).toMatchObject({
+    status: 'needs_permission',
+    shortcuts: [],
+  });
 });
 
 test('a load that ends after the permission was revoked is discarded', async () => {
