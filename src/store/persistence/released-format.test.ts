@@ -3,7 +3,7 @@ import MAIN_ACTIVITY_ROWS from '../../../test/fixtures/storage-version-1-main-ac
 import FIRST_RELEASE_ROWS from '../../../test/fixtures/storage-version-1.json';
 import { loadRuntime } from '../runtime';
 
-// Releases 1.0.0 to 1.1.1 store these rows. Never edit the fixtures.
+// Releases 1.0.0 to 1.1.2 store these rows. Never edit the fixtures.
 const VERSION_1_ROWS = { ...FIRST_RELEASE_ROWS, ...MAIN_ACTIVITY_ROWS };
 
 const storage = Object.fromEntries(
