@@ -111,21 +111,20 @@ interface Pass<Item extends SearchItem> {
   listContenders: (source: ScopedSource<Item>) => BoostedEntry<Item>[];
   /** Skips entries that lack these bits in their `relatedMask`. */
   relatedMask: number;
-  allowsTypos: boolean;
   minScore: number;
 }
 
 /** Returns the matches that are not in `matchedEntries`, unsorted, and adds them to it. */
 function runPass<Item extends SearchItem>(
   search: Search<Item>,
-  { listContenders, relatedMask, allowsTypos, minScore }: Pass<Item>,
+  { listContenders, relatedMask, minScore }: Pass<Item>,
   matchedEntries: Set<BoostedEntry<Item>>,
 ): Candidate<Item>[] {
   const { query, context } = search;
   const calculateScore = createScorer(context.mode, query, context.now);
   const matchers = search.tiers
     .flat()
-    .filter(({ kind }) => kind !== 'typo' || allowsTypos);
+    .filter(({ kind }) => kind !== 'typo' || canTypoReach(minScore));
   const candidates: Candidate<Item>[] = [];
   for (const source of search.scope.sources) {
     const contenders = listContenders(source);
@@ -173,8 +172,8 @@ export function findRelatedCandidates<Item extends SearchItem>(
       listContenders: source =>
         listRelatedContenders(search, source.boostedEntries),
       relatedMask: createRelatedMask(search.query),
-      allowsTypos: false,
-      minScore: -Infinity,
+      // Every literal match reaches this, and no typo does.
+      minScore: 0,
     },
     matchedEntries,
   );
@@ -192,7 +191,6 @@ export function findRemainingCandidates<Item extends SearchItem>(
       listContenders: source =>
         listRemainingContenders(search, source.boostedEntries, minScore),
       relatedMask: 0,
-      allowsTypos: canTypoReach(minScore),
       minScore,
     },
     matchedEntries,
